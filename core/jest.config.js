@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'core',
+  testMatch: ['<rootDir>/test/**/*.test.ts'],
+  transform: { '\\.ts$': '@swc/jest' },
+};

@@ -1,0 +1,7 @@
+// A zone far from the festival's, so that no rule can lean on the device's clock unnoticed.
+process.env.TZ = 'America/Los_Angeles';
+
+module.exports = {
+  projects: ['<rootDir>/{core,server,app}/jest*.config.js'],
+  testTimeout: 30_000,
+};
