@@ -1,0 +1,67 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { Feed } from '@foyer/core/feed/schema';
+import { runFestival } from '../../src/cli/run';
+import { readConfig } from '../../src/config';
+import { openDatabase } from '../../src/db/open';
+import { buildApp } from '../../src/http/app';
+import { currentMeta, storeProgramme, versionOf } from '../../src/programme/store';
+import { emptyDatabase } from './database';
+
+/** The server and the command on a fresh database and folder. Call `close` afterwards. */
+export async function openFestival(kind = 'SQLite', { env = {}, prepare = undefined } = {}) {
+  const folder = mkdtempSync(join(tmpdir(), 'foyer-test-'));
+  const database = await emptyDatabase(kind);
+  const config = readConfig({ DATA_DIR: join(folder, 'data'), ...env });
+  const db = await openDatabase(database.location);
+  let ahead = 0;
+  const services = { config, db, now: () => Date.now() + ahead };
+  const logs = [];
+  const app = await buildApp(services, { logStream: { write: line => logs.push(line) }, prepare });
+
+  return {
+    ...services,
+    services,
+    app,
+    logs,
+    folder,
+    passTime(milliseconds) {
+      ahead += milliseconds;
+    },
+    /** Writes a file, and returns its path. */
+    file(name, content) {
+      const path = join(folder, name);
+      mkdirSync(dirname(path), { recursive: true });
+      writeFileSync(path, content);
+      return path;
+    },
+    /** Runs the command. `output` is all that it printed, on either stream. */
+    async run(...args) {
+      const lines = [];
+      const print = line => lines.push(line);
+      const code = await runFestival(args, {
+        config: () => config,
+        services: async () => services,
+        print,
+        warn: print,
+        progress() {},
+        confirm: async () => false,
+      });
+      await app.programme.refresh();
+      return { code, output: lines.join('\n') };
+    },
+    async publish(input) {
+      const feed = Feed.parse(input);
+      feed.meta.version = versionOf(feed);
+      await storeProgramme(db, { feed, stills: [], replaces: (await currentMeta(db))?.version });
+      await app.programme.refresh();
+    },
+    async close() {
+      await app.close();
+      await db.destroy();
+      await database.drop();
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
+}
