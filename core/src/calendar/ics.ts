@@ -1,14 +1,17 @@
-import type { Showing } from '../programme/showing';
-import { MINUTE } from '../time/clock';
+import { showingTitle, type Showing } from '../programme/showing';
+import { fold } from '../text/fold';
+import { dateOf, MINUTE } from '../time/clock';
 import { contentOf, entryKeyOf, type EntryContext, type Reminder } from './entry';
-import { digest, type Anchor } from './marker';
+import { digest, fieldDigests, type Anchor } from './marker';
 
 /** What was last handed out as a file, so that the next file replaces that entry. */
 export interface Download extends Anchor {
   uid: string;
   sequence: number;
-  /** Of the entry's content. */
+  /** Of all that the file said. */
   digest: string;
+  /** Of its time and place alone. */
+  whereabouts: string;
 }
 
 const SEQUENCE_EPOCH = Date.UTC(2020, 0, 1);
@@ -32,7 +35,33 @@ export function nextDownload(
     uid: previous?.uid ?? `${edition}-${encodeURIComponent(entryKeyOf(showing))}@${context.issuer}`,
     sequence: Math.max(feedAge, previous ? previous.sequence + 1 : 0),
     digest: content,
+    whereabouts: whereaboutsDigest(showing, context),
   };
+}
+
+/** Whether the file now names a wrong time or place. */
+export function isDownloadOutdated(
+  download: Download,
+  showing: Showing,
+  context: EntryContext,
+): boolean {
+  return download.whereabouts !== whereaboutsDigest(showing, context);
+}
+
+function whereaboutsDigest(showing: Showing, context: EntryContext): string {
+  const { time, location } = fieldDigests(contentOf(showing, context));
+  return time + location;
+}
+
+/** `the-quiet-year-2027-02-12.ics` for one showing, else the festival's name and year. */
+export function fileNameOf(showings: readonly Showing[], context: EntryContext): string {
+  const { festivalName = 'festival', edition } = context.programme.meta;
+  const only = showings.length === 1 ? showings[0] : undefined;
+  const name = only ? showingTitle(only, context.language) : festivalName;
+  const words = fold(name)
+    .slice(0, 60)
+    .match(/[a-z0-9]+/g) ?? ['festival'];
+  return `${[...words, only ? dateOf(only.wallStart) : edition].join('-')}.ics`;
 }
 
 /** An iCalendar file (RFC 5545). Times are in UTC, which every calendar reads alike. */

@@ -1,3 +1,4 @@
+import { cachedFor, groupBy } from '../collections';
 import { LANGUAGES } from '../language';
 import type { Programme } from '../programme/programme';
 import type { Showing } from '../programme/showing';
@@ -54,6 +55,10 @@ export function showingAt(programme: Programme, anchor: Anchor): Showing | undef
   );
 }
 
+const showingsByStart = cachedFor((programme: Programme) =>
+  groupBy(programme.showings, showing => showing.start),
+);
+
 /** Follows a showing that the editor published again under another id. */
 export function showingFor(
   { marker, start }: Pick<MarkedEntry, 'marker' | 'start'>,
@@ -65,7 +70,7 @@ export function showingFor(
     );
   return (
     showingAt(context.programme, marker) ??
-    context.programme.showings.find(showing => showing.start === start && isSame(showing))
+    showingsByStart(context.programme).get(start)?.find(isSame)
   );
 }
 

@@ -16,7 +16,7 @@ export function splitNotes(text: string, marker: Marker): Notes {
     const isOurs = marker.digests.includes(digest(line.trim()));
     reachedOurs ||= isOurs || line !== whole;
     if (isOurs) notes.ours.push(line.trim());
-    else (reachedOurs ? notes.below : notes.above).push(line);
+    else if (line || !whole) (reachedOurs ? notes.below : notes.above).push(line);
   }
   return notes;
 }
