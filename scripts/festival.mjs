@@ -1,9 +1,12 @@
-// The `festival` command in a checkout: builds it if need be, then runs it in this process.
-import { pathToFileURL } from 'node:url';
+// The `festival` command in a checkout: prepares what it needs, then runs it in this process.
+import { installIfMissing } from './build/install.mjs';
 import { inRoot } from './build/paths.mjs';
-import { buildServer, FESTIVAL } from './build/server.mjs';
+import { buildServer } from './build/server.mjs';
+import { buildWeb } from './build/web.mjs';
 
+installIfMissing();
 await buildServer();
+if (process.argv[2] === 'demo' && !process.env.WEB_DIR) await buildWeb();
 
 // One checkout has one database, from whichever of its folders the command is typed.
 process.env.DATA_DIR ||= inRoot('data');
@@ -11,4 +14,4 @@ process.env.DATA_DIR ||= inRoot('data');
 if (['festival', 'start'].includes(process.env.npm_lifecycle_event) && process.env.INIT_CWD) {
   process.chdir(process.env.INIT_CWD);
 }
-await import(pathToFileURL(FESTIVAL).href);
+await import('../server/dist/festival.mjs');

@@ -1,4 +1,5 @@
 import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import {
   serializerCompiler,
@@ -45,6 +46,14 @@ export async function buildApp(services: Services, options: AppOptions = {}) {
     'programme',
     new LiveProgramme(db, err => app.log.error({ err }, 'cannot read the programme')),
   );
+  await app.register(helmet, {
+    // The web routes set the policy, which depends on the page that they send.
+    contentSecurityPolicy: false,
+    crossOriginOpenerPolicy: false,
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    strictTransportSecurity: config.publicUrl.startsWith('https:') && { includeSubDomains: false },
+    xFrameOptions: { action: 'deny' },
+  });
   // Any origin may call: sign-ins travel as bearer tokens, which no browser adds by itself.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],

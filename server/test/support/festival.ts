@@ -1,12 +1,13 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { Feed } from '@foyer/core/feed/schema';
 import { runFestival } from '../../src/cli/run';
 import { readConfig } from '../../src/config';
 import { openDatabase } from '../../src/db/open';
 import { buildApp } from '../../src/http/app';
-import { currentMeta, storeProgramme, versionOf } from '../../src/programme/store';
+import { publishUnasked } from '../../src/publishing/prepare';
+import { sourceOf } from '../../src/publishing/source';
+import { stillsIn } from '../../src/stills/folder';
 import { emptyDatabase } from './database';
 
 /** The server and the command on a fresh database and folder. Call `close` afterwards. */
@@ -52,9 +53,7 @@ export async function openFestival(kind = 'SQLite', { env = {}, prepare = undefi
       return { code, output: lines.join('\n') };
     },
     async publish(input) {
-      const feed = Feed.parse(input);
-      feed.meta.version = versionOf(feed);
-      await storeProgramme(db, { feed, stills: [], replaces: (await currentMeta(db))?.version });
+      await publishUnasked(services, sourceOf(input, stillsIn(folder)));
       await app.programme.refresh();
     },
     async close() {
