@@ -1,3 +1,5 @@
+import { operationCommands } from '../operation/commands';
+import { publishingCommands } from '../publishing/commands';
 import type { Commands } from './context';
 
-export const COMMANDS: Commands[] = [];
+export const COMMANDS: Commands[] = [publishingCommands, operationCommands];
