@@ -1,4 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { memberRoutes } from '../members/routes';
 import { programmeRoutes } from '../programme/routes';
 import type { Services } from '../services';
 import { stillRoutes } from '../stills/routes';
