@@ -13,6 +13,7 @@ export type Routes = FastifyPluginAsyncZod<Services>;
 export const ROUTES: Routes[] = [
   healthRoutes,
   programmeRoutes,
+  memberRoutes,
   stillRoutes,
   appLinkRoutes,
   webRoutes,

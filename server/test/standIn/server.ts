@@ -2,6 +2,7 @@
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import sharp from 'sharp';
+import { seedMembersDemo } from '../../src/members/demo';
 import { sourceOf } from '../../src/publishing/source';
 import { publishUnasked } from '../../src/publishing/prepare';
 import { resizeStill } from '../../src/stills/sizes';
@@ -29,6 +30,7 @@ const orders = {
       prepare: app => addTrouble(app, () => trouble),
     });
     await orders.publish(smallFeed(), fresh);
+    await seedMembersDemo(fresh.services);
     await fresh.app.ready();
     [festival, trouble, requests] = [fresh, {}, []];
     await previous?.close();
