@@ -4,6 +4,8 @@ import type { CommandContext } from './context';
 const PROGRESS_EVERY_MS = 1_000;
 
 export function terminal(): Pick<CommandContext, 'print' | 'warn' | 'progress' | 'confirm'> {
+  // A reader that has seen enough, such as `head`, must not end a command halfway.
+  process.stdout.on('error', () => {});
   let reportedAt = performance.now();
   return {
     print: line => console.log(line),

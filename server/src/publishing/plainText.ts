@@ -24,7 +24,7 @@ const convert = compile({
 
 /** Paragraphs separated by a blank line. Text that only looks like HTML, such as "3 < 4", stays. */
 export function plainText(source: string): string {
-  return withoutMarkup(source.replace(/\r\n?/g, '\n'))
+  return withoutMarkup(source.normalize().replace(/\r\n?/g, '\n'))
     .split('\n')
     .map(line => line.replace(/\s{2,}|\t/g, ' ').trim())
     .join('\n')

@@ -1,8 +1,10 @@
+import { stat } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { describeProblem, FEED_LIMITS, type FeedProblem } from '@foyer/core/feed/check';
-import { readInput, utf8Text } from '../files';
+import { readInput, refuseFile, utf8Text } from '../files';
 import { causeOf, Refusal } from '../refusal';
 import { stillsIn, type StillFiles } from '../stills/folder';
+import { isCsv, isWorkbook } from '../tables/sheet';
 
 /** A programme as the editor handed it in, not yet checked. */
 export interface FeedSource {
@@ -20,6 +22,13 @@ export function sourceOf(input: unknown, stills: StillFiles): FeedSource {
 }
 
 export async function readSource(path: string): Promise<FeedSource> {
+  const isFolder = (await stat(path).catch(error => refuseFile(path, error))).isDirectory();
+  if (isFolder || isWorkbook(path)) {
+    return (await import('./sheets/source')).readSheetSource(path, isFolder);
+  }
+  if (isCsv(path)) {
+    throw new Refusal(`${path}: a programme has several tables; name the folder of its CSV files`);
+  }
   return sourceOf(await readJson(path), stillsIn(dirname(path)));
 }
 
