@@ -16,7 +16,7 @@ const require = requireFrom(import.meta.url);`;
 /** Bundles server code if it changed. That starts several times faster than a thousand files. */
 export function buildBundle({ entryPoints, outdir, sources = [] }) {
   return whenStale({ stamp: `${outdir}/.stamp`, sources: [...SOURCES, ...sources] }, async () => {
-    const { build } = await import('esbuild');
+    const { build, stop } = await import('esbuild');
     const { outputFiles, metafile } = await build({
       absWorkingDir: inRoot(),
       entryPoints,
@@ -33,6 +33,7 @@ export function buildBundle({ entryPoints, outdir, sources = [] }) {
       write: false,
       logLevel: 'error',
     });
+    await stop();
     replaceFiles(outdir, [
       ...outputFiles.map(file => [basename(file.path), file.contents]),
       ['THIRD-PARTY-LICENCES.txt', licencesOf(Object.keys(metafile.inputs))],

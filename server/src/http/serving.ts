@@ -4,7 +4,7 @@ import { causeOf, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { buildApp, type App } from './app';
 
-const SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 const GRACE_MS = 8_000;
 
 /** Serves until the process is told to stop, then lets the requests under way finish. */
