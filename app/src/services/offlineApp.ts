@@ -1,0 +1,2 @@
+/** An installed app is on the device already; only the web build has work to do here. */
+export function keepAppOffline(): void {}
