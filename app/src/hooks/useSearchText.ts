@@ -1,0 +1,27 @@
+import { SEARCH_DEBOUNCE_MS } from '@foyer/core/programme/search';
+import { useEffect, useState } from 'react';
+
+/** A field's text, which is passed on after a pause in typing, or at once when it is cleared. */
+export function useSearchText(
+  query: string,
+  onSearch: (query: string) => void,
+): [string, (text: string) => void] {
+  const [text, setText] = useState(query);
+  const [lastQuery, setLastQuery] = useState(query);
+  if (query !== lastQuery) {
+    setLastQuery(query);
+    if (!query) setText('');
+  }
+
+  useEffect(() => {
+    if (text === query) return;
+    const timer = setTimeout(() => onSearch(text), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text, query, onSearch]);
+
+  const change = (next: string): void => {
+    setText(next);
+    if (!next) onSearch('');
+  };
+  return [text, change];
+}

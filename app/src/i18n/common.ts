@@ -1,0 +1,73 @@
+import { defineStrings } from './strings';
+
+export const commonStrings = defineStrings({
+  en: {
+    tabs: {
+      programme: 'Programme',
+      planner: 'Planner',
+      venues: 'Venues',
+      info: 'Info',
+      members: 'Members',
+    },
+    back: 'Back',
+    close: 'Close',
+    cancel: 'Cancel',
+    undo: 'Undo',
+    retry: 'Try again',
+    loading: 'Loading',
+    clearSearch: 'Clear search',
+    toProgramme: 'Go to Programme',
+    offline: 'Offline',
+    lastSync: (when: string) => `Last updated ${when}`,
+    noProgrammeTitle: 'The programme could not be loaded',
+    noProgrammeText: 'Connect to the internet once. After that it works offline too.',
+    storage: {
+      unreadable:
+        'Your saved plan could not be read. It is safe, but changes are not saved until you reopen the app.',
+      unsaved: 'Your latest changes could not be saved. Please free up some storage space.',
+    },
+    crashTitle: 'Something went wrong',
+    crashText: 'Your favourites are safe.',
+    missingTitle: 'This page is not in the programme',
+    missingText: 'The link may be mistyped, or belong to another year of the festival.',
+    linkFailed: 'The link could not be opened.',
+    copyLink: 'Copy link',
+    linkCopied: 'Link copied',
+    copyFailed: (url: string) => `The link could not be copied: ${url}`,
+  },
+  de: {
+    tabs: {
+      programme: 'Programm',
+      planner: 'Planer',
+      venues: 'Orte',
+      info: 'Info',
+      members: 'Mitglieder',
+    },
+    back: 'Zurück',
+    close: 'Schließen',
+    cancel: 'Abbrechen',
+    undo: 'Rückgängig',
+    retry: 'Erneut versuchen',
+    loading: 'Wird geladen',
+    clearSearch: 'Suche löschen',
+    toProgramme: 'Zum Programm',
+    offline: 'Offline',
+    lastSync: when => `Stand: ${when}`,
+    noProgrammeTitle: 'Das Programm konnte nicht geladen werden',
+    noProgrammeText: 'Verbinden Sie sich einmal mit dem Internet. Danach geht es auch offline.',
+    storage: {
+      unreadable:
+        'Ihr gespeicherter Plan ließ sich nicht lesen. Er bleibt erhalten, aber Änderungen werden erst nach einem Neustart der App wieder gespeichert.',
+      unsaved:
+        'Ihre letzten Änderungen konnten nicht gespeichert werden. Bitte geben Sie Speicherplatz frei.',
+    },
+    crashTitle: 'Etwas ist schiefgelaufen',
+    crashText: 'Ihre Favoriten bleiben erhalten.',
+    missingTitle: 'Diese Seite steht nicht im Programm',
+    missingText: 'Der Link ist vielleicht fehlerhaft oder gehört zu einem anderen Festivaljahr.',
+    linkFailed: 'Der Link konnte nicht geöffnet werden.',
+    copyLink: 'Link kopieren',
+    linkCopied: 'Link kopiert',
+    copyFailed: url => `Der Link konnte nicht kopiert werden: ${url}`,
+  },
+});

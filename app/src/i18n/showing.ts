@@ -1,0 +1,58 @@
+import { defineStrings } from './strings';
+
+export const showingStrings = defineStrings({
+  en: {
+    favourite: (name: string) => `Favourite: ${name}`,
+    tickets: 'Tickets',
+    accreditationRequired: 'Accreditation required',
+    noTicketLink: 'No ticket link yet',
+    press: 'Press',
+    status: { soldOut: 'Sold out', cancelled: 'Cancelled' },
+    phase: { running: 'Running now', over: 'Over' },
+    eventType: { panel: 'Panel', party: 'Party', gala: 'Gala', other: 'Event' },
+    nightOf: (weekday: string) => `${weekday} night, after midnight`,
+    subtitles: (languages: string) => `Subtitles: ${languages}`,
+    venueDetails: (place: string) => `${place}: address and directions`,
+    overlaps: (title: string, times: string) => `Overlaps ${title}, ${times}`,
+    overlapsMore: (count: number) => `Overlaps ${count} more in your plan`,
+    tightAfter: (title: string, gap: number, travel: number) =>
+      `Tight change: ${gap} min after ${title}, and the way takes about ${travel} min (estimate)`,
+    tightBefore: (title: string, gap: number, travel: number) =>
+      `Tight change: ${gap} min until ${title}, and the way takes about ${travel} min (estimate)`,
+    fits: 'Fits your plan',
+    switchTo: (when: string) => `Switch to ${when}`,
+    switched: (when: string) => `Switched to ${when}`,
+    address: 'Address',
+    transit: 'Public transport',
+    access: 'Access',
+    directions: 'Directions',
+    venuePage: 'What’s on here',
+  },
+  de: {
+    favourite: name => `Favorit: ${name}`,
+    tickets: 'Tickets',
+    accreditationRequired: 'Akkreditierung erforderlich',
+    noTicketLink: 'Noch kein Ticketlink',
+    press: 'Presse',
+    status: { soldOut: 'Ausverkauft', cancelled: 'Abgesagt' },
+    phase: { running: 'Läuft gerade', over: 'Vorbei' },
+    eventType: { panel: 'Panel', party: 'Party', gala: 'Gala', other: 'Veranstaltung' },
+    nightOf: weekday => `${weekday}nacht, nach Mitternacht`,
+    subtitles: languages => `Untertitel: ${languages}`,
+    venueDetails: place => `${place}: Adresse und Anfahrt`,
+    overlaps: (title, times) => `Überschneidet sich mit ${title}, ${times}`,
+    overlapsMore: count => `Überschneidet sich mit ${count} weiteren in Ihrem Plan`,
+    tightAfter: (title, gap, travel) =>
+      `Knapper Wechsel: ${gap} Min. nach ${title}, der Weg dauert etwa ${travel} Min. (geschätzt)`,
+    tightBefore: (title, gap, travel) =>
+      `Knapper Wechsel: ${gap} Min. bis ${title}, der Weg dauert etwa ${travel} Min. (geschätzt)`,
+    fits: 'Passt in Ihren Plan',
+    switchTo: when => `Wechseln zu ${when}`,
+    switched: when => `Gewechselt zu ${when}`,
+    address: 'Adresse',
+    transit: 'Bus und Bahn',
+    access: 'Barrierefreiheit',
+    directions: 'Route',
+    venuePage: 'Programm an diesem Ort',
+  },
+});

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { Page } from '@/components/Page';
+import { useStrings } from '@/hooks/useLanguage';
+import { commonStrings } from '@/i18n/common';
+
+export function VenuesPage(): ReactNode {
+  return <Page title={useStrings(commonStrings).tabs.venues}>{null}</Page>;
+}

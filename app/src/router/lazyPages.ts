@@ -1,0 +1,7 @@
+import { lazily } from '@/utils/lazily';
+
+// Everything but the Programme and the film page loads when it is first opened.
+export const PlannerPage = lazily(async () => (await import('@/pages/Planner')).PlannerPage);
+export const VenuesPage = lazily(async () => (await import('@/pages/Venues')).VenuesPage);
+export const InfoPage = lazily(async () => (await import('@/pages/Info')).InfoPage);
+export const MembersPage = lazily(async () => (await import('@/pages/Members')).MembersPage);

@@ -1,0 +1,33 @@
+// support/app.tsx ends the app itself, after its pending writes.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
+jest.mock('@react-native-async-storage/async-storage', () => require('../fakes/asyncStorage'));
+jest.mock('expo-network', () => require('../fakes/expoNetwork'));
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+}));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  createURL: path => `foyer://${path}`,
+  getLinkingURL: jest.fn(),
+  openSettings: jest.fn(),
+  openURL: jest.fn(),
+}));
+jest.mock('react-native-localize', () => ({ getLocales: jest.fn() }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Nothing is laid out here, so FlashList is told of a window that holds about 20 rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const window = () => ({ x: 0, y: 0, width: 390, height: 2000 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: window,
+    measureFirstChildLayout: window,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+  };
+});
