@@ -1,4 +1,4 @@
-// Draws the app's icon, splash and favicon: a curtained doorway with light spilling out of it.
+// Draws the app's icon, splash and favicon: an F standing in a red doorway.
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
@@ -6,8 +6,8 @@ const IMAGES = new URL('../app/src/assets/images/', import.meta.url);
 
 // Fits a square of 100 around the origin.
 const MARK = `
-  <path d="M-32 24V-18a32 32 0 0 1 64 0V24Z" fill="#E50914"/>
-  <path d="M0-38C1-12 7 4 15 11V24L38 50H-38L-15 24V11C-7 4-1-12 0-38Z" fill="#fff"/>`;
+  <path d="M-39 49V-10a39 39 0 0 1 78 0V49Z" fill="#E50914"/>
+  <path d="M-16 33V-23H19V-10H-2V0H14V13H-2V33Z" fill="#fff"/>`;
 
 const GROUND = '<rect x="-50" y="-50" width="100" height="100"/>';
 const ROUNDED_GROUND = '<rect x="-50" y="-50" width="100" height="100" rx="22"/>';
