@@ -2,6 +2,9 @@ import { checkFeed, describeProblem } from '@foyer/core/feed/check';
 import { EVENT_TYPES, PREMIERES, STATUSES } from '@foyer/core/feed/schema';
 import { letterOf, sortKeyOf } from '@foyer/core/programme/titles';
 import { createClock, HOUR, MINUTE } from '@foyer/core/time/clock';
+import sharp from 'sharp';
+import { drawStill } from '../src/demo/artwork';
+import { SHOTS } from '../src/demo/artwork/shots';
 import { demoFeed } from '../src/demo/festival';
 
 const clock = createClock('Europe/Berlin');
@@ -118,5 +121,26 @@ describe('the demo festival', () => {
   test('links only to example domains', () => {
     const hosts = JSON.stringify(feed).match(/(?<=:\/\/|\w@)[\w.-]*\w/g);
     expect(hosts.filter(host => !/(^|\.)example\.(org|com|net)$/.test(host))).toEqual([]);
+  });
+});
+
+describe('the demo artwork', () => {
+  test('has a shot for each still in the feed, and no other', () => {
+    const stills = feedAt('2027-06-16T12:00').films.flatMap(film => film.stillUrl ?? []);
+    expect(distinct(Object.keys(SHOTS).map(id => `${id}.jpg`))).toEqual(distinct(stills));
+  });
+
+  test('draws the same 1600 by 900 JPEG every time', async () => {
+    const still = await drawStill('amber.jpg');
+    expect(await sharp(still).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 1600,
+      height: 900,
+    });
+    expect(still.equals(await drawStill('amber.jpg'))).toBe(true);
+  });
+
+  test('refuses a name that is no still of the festival', async () => {
+    await expect(drawStill('amber.png')).rejects.toThrow('no still "amber.png"');
   });
 });
