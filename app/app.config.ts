@@ -76,6 +76,8 @@ const config: ExpoConfig = {
         ]
       : undefined,
   },
+  // Marks the calendar entries that this app writes.
+  extra: { appId },
   web: { output: 'single', favicon: `${IMAGES}/favicon.png`, themeColor: GROUND },
   plugins: [
     './plugins/withLargeStorage',

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 
+import { CalendarUpkeep } from '@/components/calendar/CalendarUpkeep';
 import { CrashBoundary } from '@/components/CrashBoundary';
 import { FeedbackProvider } from '@/components/feedback/FeedbackProvider';
 import { MissingPage } from '@/components/MissingPage';
@@ -38,6 +39,7 @@ export function Router(): ReactNode {
             <Stack.Screen name="SectionFilms" component={SectionFilmsPage} />
             <Stack.Screen name="Missing" component={MissingPage} />
           </Stack.Navigator>
+          <CalendarUpkeep />
         </FeedbackProvider>
       </NavigationContainer>
     </CrashBoundary>

@@ -10,6 +10,8 @@ import {
 } from '@reduxjs/toolkit';
 import { persistStore, type Persistor } from 'redux-persist';
 
+import { keepCalendarRight } from './calendar/listeners';
+import { calendarFormat, calendarSlice } from './calendar/slice';
 import { keepFavouriteStills } from './favouriteStills';
 import { favouritesFormat, favouritesSlice } from './favourites';
 import { persisted } from './persistence';
@@ -21,11 +23,15 @@ const createReducer = (dispatch: (action: UnknownAction) => void) =>
   combineReducers({
     programme: persisted(programmeFormat, programmeReducer, dispatch),
     favourites: persisted(favouritesFormat, favouritesSlice.reducer, dispatch),
+    calendar: persisted(calendarFormat, calendarSlice.reducer, dispatch),
     settings: persisted(settingsFormat, settingsSlice.reducer, dispatch),
     status: statusSlice.reducer,
   });
 
-const LISTENERS: ((startListening: StartListening) => void)[] = [keepFavouriteStills];
+const LISTENERS: ((startListening: StartListening) => void)[] = [
+  keepFavouriteStills,
+  keepCalendarRight,
+];
 
 export type RootState = ReturnType<ReturnType<typeof createReducer>>;
 export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;

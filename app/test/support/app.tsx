@@ -18,6 +18,7 @@ import { App } from '@/App';
 
 import { smallFeed, startStandIn } from '../../../server/test/standIn';
 import { disk } from '../fakes/asyncStorage';
+import { phone } from '../fakes/expoCalendarPhone';
 import { setConnected } from '../fakes/expoNetwork';
 
 export { disk, smallFeed };
@@ -42,6 +43,7 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await server.reset();
   disk.reset();
+  phone.reset();
   setConnected(true);
   setTime(EVE_OF_FESTIVAL);
   jest.mocked(getLocales).mockReturnValue([{ languageCode: 'en' }] as never);

@@ -2,6 +2,11 @@
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('../fakes/asyncStorage'));
+// The native module only, which the package's exports do not name.
+jest.doMock(require.resolve('expo-calendar').replace(/index\.ts$/, 'ExpoCalendar.ts'), () => ({
+  __esModule: true,
+  default: require('../fakes/expoCalendar').nativeCalendarModule,
+}));
 jest.mock('expo-network', () => require('../fakes/expoNetwork'));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),

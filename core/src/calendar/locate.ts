@@ -27,7 +27,7 @@ export function searchSpan(programme: Programme, knownStarts: readonly number[])
 /**
  * The marker of an entry that this app wrote for this edition; undefined for any other entry.
  * `remembered` is the marker last seen under the entry's id. It stands in for one that the user
- * typed over, but only if the title and time agree too: a calendar may reuse an id.
+ * typed over, but only if title, place and time agree too: a calendar may reuse an id.
  */
 export function ownMarker(
   entry: EntryFields,
@@ -43,7 +43,7 @@ export function ownMarker(
   if (!remembered) return undefined;
   const title = unprefixedTitle({ ...entry, marker: remembered });
   const seen = fieldDigests({ ...entry, title });
-  return wrote(remembered, seen.title, seen.time) ? remembered : undefined;
+  return wrote(remembered, ...Object.values(seen)) ? remembered : undefined;
 }
 
 /** A shorts programme's entry outlives the film that it was added for. */

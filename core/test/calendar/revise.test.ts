@@ -107,11 +107,12 @@ describe('whose entry it is', () => {
     expect(ownMarker(entry, { ...original, issuer: 'org.example.other' })).toBeUndefined();
   });
 
-  test('without its marker, only where id, title and time all agree', () => {
+  test('without its marker, only where id, title, place and time all agree', () => {
     const bare = { ...entry, notes: 'Typed over' };
     expect(ownMarker(bare, original)).toBeUndefined();
     expect(ownMarker(bare, original, entry.marker)).toBe(entry.marker);
     expect(ownMarker({ ...bare, title: 'Dentist' }, original, entry.marker)).toBeUndefined();
+    expect(ownMarker({ ...bare, location: '' }, original, entry.marker)).toBeUndefined();
   });
 
   test('a marker quoted in the feed is only text', () => {

@@ -5,6 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
 
+import { CalendarButton } from '../calendar/CalendarButton';
+import { ChangeNotice } from '../calendar/ChangeNotice';
+import { LeftoverEntry } from '../calendar/LeftoverEntry';
 import { PlanFit } from './PlanFit';
 import { ShowingNotes } from './ShowingNotes';
 import { ShowingSummary } from './ShowingSummary';
@@ -32,14 +35,17 @@ export const ShowingRow = memo(function ShowingRow({ showing, placement }: Props
           <StarButton showing={showing} />
         </View>
       </View>
+      {isOn && <ChangeNotice showing={showing} />}
       {isOwnPage && <ShowingNotes showing={showing} />}
       {isOn && <PlanFit showing={showing} />}
       <SwitchOffer showing={showing} />
       {isOn && (
         <View style={styles.actions}>
+          <CalendarButton showing={showing} />
           <TicketButton showing={showing} />
         </View>
       )}
+      {showing.status === 'cancelled' && <LeftoverEntry showing={showing} />}
     </View>
   );
 });

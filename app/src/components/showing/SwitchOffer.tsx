@@ -3,6 +3,7 @@ import type { Showing } from '@foyer/core/programme/showing';
 import { formatDateTime } from '@foyer/core/time/format';
 import type { ReactNode } from 'react';
 
+import { useCalendarMove } from '@/hooks/useCalendarMove';
 import { useClock } from '@/hooks/useClock';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useLanguage, useStrings } from '@/hooks/useLanguage';
@@ -12,6 +13,7 @@ import { showingStrings } from '@/i18n/showing';
 import { selectIsStarred, selectPlan, star, unstar } from '@/store/favourites';
 import { selectProgramme } from '@/store/programme';
 import type { RootState } from '@/store/store';
+import { joinKnown } from '@/utils/joinKnown';
 import { tw } from '@/utils/tw';
 
 import { Button } from '../Button';
@@ -29,21 +31,27 @@ function StarredSwitchOffer({ showing }: { showing: Showing }): ReactNode {
   const strings = useStrings(showingStrings);
   const { undo } = useStrings(commonStrings);
   const { notify } = useFeedback();
+  const moveEntry = useCalendarMove();
   const alternative = useAppSelector(state => selectAlternative(state, showing, Date.now()));
   // An offer lapses when its screening begins.
   useClock(now => selectAlternative(store.getState(), showing, now)?.key);
   if (!alternative) return null;
 
   const when = formatDateTime(alternative.wallStart, language);
-  const move = (from: Showing, to: Showing): void => {
+  const moveStar = (from: Showing, to: Showing): void => {
     dispatch(star(to));
     dispatch(unstar(from));
   };
-  const accept = (): void => {
-    move(showing, alternative);
+  const accept = async (): Promise<void> => {
+    moveStar(showing, alternative);
+    const entry = await moveEntry(showing, alternative);
+    const takeBack = (): void => {
+      moveStar(alternative, showing);
+      entry.undo?.();
+    };
     notify({
-      text: strings.switched(when),
-      action: { label: undo, onPress: () => move(alternative, showing) },
+      text: joinKnown([strings.switched(when), entry.remark], '. '),
+      action: { label: undo, onPress: takeBack },
     });
   };
   return (
@@ -51,7 +59,7 @@ function StarredSwitchOffer({ showing }: { showing: Showing }): ReactNode {
       kind="text"
       icon="swap-horizontal"
       label={strings.switchTo(when)}
-      onPress={accept}
+      onPress={() => void accept()}
       style={tw`self-start`}
     />
   );

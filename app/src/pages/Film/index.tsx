@@ -4,6 +4,7 @@ import { filmTitle } from '@foyer/core/programme/titles';
 import { pagePath } from '@foyer/core/text/links';
 import type { ReactNode } from 'react';
 
+import { CalendarBar } from '@/components/calendar/CalendarBar';
 import { MissingPage } from '@/components/MissingPage';
 import { ProgrammeGate } from '@/components/ProgrammeGate';
 import { Prose } from '@/components/Prose';
@@ -42,7 +43,7 @@ function FilmDetail({ film }: { film: Film }): ReactNode {
       path={pagePath('film', film.id)}
       still={<FilmStill film={film} />}
       heading={<FilmHeading film={film} />}
-      bottomBar={null}
+      bottomBar={<CalendarBar showings={showings} />}
     >
       <FilmFacts film={film} />
       <Prose content={localText(language, film.synopsisDe, film.synopsisEn)} />
