@@ -83,7 +83,7 @@ export function ShowingSummary({ showing, phase, isOwnPage }: Props): ReactNode 
             color={isOwnPage && !isDimmed ? 'text' : 'secondary'}
             style={struck}
           >
-            {place}
+            {place.replace(/ (?=\S{1,2}$)/, '\u00a0')}
             {isOwnPage && (
               <>
                 {'\u00a0'}
