@@ -6,6 +6,7 @@ const INLINE_TAG = /<\/[a-z][\w:]*\s*>|<[a-z]+\s+[\w-]+=[^<>]*>|<(?:i|b|em|stron
 const ENTITY = /&#?\w+;/;
 const BARE_AMPERSAND = /&(?!#?\w+;)/g;
 const NOT_A_TAG = /<(?![a-z/][^<>]*>|!)/gi;
+const UNEVEN_SPACE = /[\s\p{Cc}]{2,}|[\u00a0\p{Cc}]/gu;
 
 const convert = compile({
   wordwrap: false,
@@ -26,7 +27,7 @@ const convert = compile({
 export function plainText(source: string): string {
   return withoutMarkup(source.normalize().replace(/\r\n?/g, '\n'))
     .split('\n')
-    .map(line => line.replace(/\s{2,}|\t/g, ' ').trim())
+    .map(line => line.replace(UNEVEN_SPACE, ' ').trim())
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim();

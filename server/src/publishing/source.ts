@@ -40,6 +40,7 @@ async function readJson(path: string): Promise<unknown> {
   } catch (error) {
     const position = /at position (\d+)/.exec(causeOf(error))?.[1];
     const line = position ? `, line ${text.slice(0, Number(position)).split('\n').length}` : '';
-    throw new Refusal(`${path}${line}: this is not valid JSON (${causeOf(error)})`);
+    const cause = causeOf(error).replace(/\s+/g, ' ');
+    throw new Refusal(`${path}${line}: this is not valid JSON (${cause})`);
   }
 }

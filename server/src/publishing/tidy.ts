@@ -46,6 +46,7 @@ export function tidyFeed(feed: Feed): FeedProblem[] {
     link: webUrl,
     time: text => clock.feedTimeOf(clock.instantOf(text)),
   };
+  feed.meta.festivalName &&= plainLine(feed.meta.festivalName);
   const notes: FeedProblem[] = [];
   for (const table of Object.keys(FIELDS) as Table[]) {
     for (const [kind, fields] of Object.entries(FIELDS[table]) as [Kind, string[]][]) {

@@ -27,10 +27,10 @@ export function findHeader(rows: Row[], columns: Record<string, { aliases: strin
   return best;
 }
 
-/** `"Title"`, or the column's letters where it has no title. */
+/** `"Title"`, or the column's letters where it has no legible title. */
 export function columnName({ titles }: Header, index: number): string {
   const title = titles[index];
-  return title ? `"${title}"` : lettersOf(index);
+  return title && !title.includes('\uFFFD') ? `"${title}"` : lettersOf(index);
 }
 
 function lettersOf(index: number): string {

@@ -101,7 +101,9 @@ export function tableOf<Of extends Columns>(sheet: Sheet, columns: Of): Table<Of
     .map(
       index => `${sheet.label}: column ${columnName(header, index)} is not known, and was not read`,
     );
-  const rows = allRows.filter(row => row.flawed.size === 0) as unknown as Table<Of>['rows'];
+  const rows = allRows
+    .filter(row => row.flawed.size === 0)
+    .map(({ number, values }) => ({ number, values: values as Values<Of> }));
   return { rows, allRows, isReadable, problems, notes, locate };
 }
 
@@ -167,6 +169,7 @@ function clean(cell: string): string {
   // Text pasted from Word has a vertical tab for a line break.
   const text = cell
     .replace(/\r\n?|\v/g, '\n')
+    .replaceAll('\u00a0', ' ')
     .normalize()
     .trim();
   if (FORMULA_ERROR.test(text)) {

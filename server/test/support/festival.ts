@@ -64,3 +64,11 @@ export async function openFestival(kind = 'SQLite', { env = {}, prepare = undefi
     },
   };
 }
+
+/** A fresh festival for each test of the enclosing block. */
+export function freshFestival(kind = 'SQLite', options = undefined) {
+  const festival = {};
+  beforeEach(async () => void Object.assign(festival, await openFestival(kind, options)));
+  afterEach(() => festival.close());
+  return festival;
+}

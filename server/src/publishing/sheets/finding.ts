@@ -9,9 +9,10 @@ import { SHEET_KEYS, SHEETS, type SheetKey } from './columns';
 
 const NEEDED: SheetKey[] = ['meta', 'films'];
 
-/** Exports put the workbook's name first: "programme-films.csv", "Programme - Films.csv". */
+/** Exports put the workbook's name first, and people a number last: "Programme - Films 2027". */
 function tableNamed(name: string): SheetKey | undefined {
-  const candidates = [name, name.replace(/^.*-/, '')].map(keyOf);
+  const parts = name.replace(/\d/g, '').split('-');
+  const candidates = parts.map((_, first) => keyOf(parts.slice(first).join()));
   return SHEET_KEYS.find(key => SHEETS[key].names.some(known => candidates.includes(keyOf(known))));
 }
 
@@ -39,11 +40,13 @@ export async function findSheets(path: string, isFolder: boolean) {
     else if (twin) problems.push(`${sheet.label} and ${twin.label} are the same table; keep one`);
     else sheets.set(key, sheet);
   }
-  const missing = NEEDED.filter(key => !sheets.has(key));
+  // Films may be announced before their screenings, but a misspelt name must not pass for that.
+  const needed: SheetKey[] = notes.length > 0 ? [...NEEDED, 'screenings'] : NEEDED;
+  const missing = needed.filter(key => !sheets.has(key));
   for (const key of missing) {
     const [name] = SHEETS[key].names;
     problems.push(
-      `${path}: there is no ${isFolder ? `file ${name}.csv` : `sheet "${name}"`}; add it`,
+      `${path}: there is no ${isFolder ? `file ${name}.csv` : `sheet "${name}"`}; add it, or rename one`,
     );
   }
   return { sheets, missing, problems, notes };

@@ -1,4 +1,4 @@
-import { groupBy } from '@foyer/core/collections';
+import { cachedFor, groupBy } from '@foyer/core/collections';
 import { DAY, HOUR, MINUTE, type FestivalClock } from '@foyer/core/time/clock';
 import { feedTime, type Moment } from '../../tables/moments';
 import type { Table, TableRow } from '../../tables/table';
@@ -25,13 +25,14 @@ export function runtimesOf(screenings: ScreeningRow[], films: FilmRow[]): Runtim
   const slotOf = ({ values: { slotId, date, startsAt } }: ScreeningRow) =>
     slotId && JSON.stringify([slotId, date?.day, startsAt?.day, startsAt?.time]);
   const slots = groupBy(screenings, slotOf);
-  return screenings.map(row => {
-    const parts = (slots.get(slotOf(row) ?? '') ?? [row]).map(({ values: { filmId } }) =>
+  const runtimeOf = cachedFor((slot: ScreeningRow[]): Runtime => {
+    const parts = slot.map(({ values: { filmId } }) =>
       runtimes.has(filmId) ? runtimes.get(filmId) : NaN,
     );
     if (parts.some(part => part === undefined || part === 0)) return undefined;
     return parts.reduce((sum = 0, part = 0) => sum + part, 0);
   });
+  return screenings.map(row => runtimeOf(slots.get(slotOf(row) ?? '') ?? [row]));
 }
 
 /** Each row's start and end as feed times. What is missing for them is added to the problems. */
