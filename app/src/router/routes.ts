@@ -1,12 +1,25 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type MembersRoutes = {
+  MembersHome: undefined;
+  ForgotPassword: undefined;
+  SetPassword: { token?: string } | undefined;
+  MyProfile: undefined;
+  Directory: undefined;
+  Member: { id: string };
+  Requests: undefined;
+  Threads: undefined;
+  Thread: { id: string };
+  Sales: undefined;
+};
+
 export type TabRoutes = {
   Programme: undefined;
   Planner: undefined;
   Venues: undefined;
   Info: undefined;
-  Members: undefined;
+  Members: NavigatorScreenParams<MembersRoutes> | undefined;
 };
 
 export type RootRoutes = {

@@ -14,6 +14,7 @@ import { keepCalendarRight } from './calendar/listeners';
 import { calendarFormat, calendarSlice } from './calendar/slice';
 import { keepFavouriteStills } from './favouriteStills';
 import { favouritesFormat, favouritesSlice } from './favourites';
+import { keepMemberToken, membersSlice } from './members';
 import { persisted } from './persistence';
 import { programmeFormat, programmeReducer } from './programme';
 import { settingsFormat, settingsSlice } from './settings';
@@ -26,10 +27,12 @@ const createReducer = (dispatch: (action: UnknownAction) => void) =>
     calendar: persisted(calendarFormat, calendarSlice.reducer, dispatch),
     settings: persisted(settingsFormat, settingsSlice.reducer, dispatch),
     status: statusSlice.reducer,
+    members: membersSlice.reducer,
   });
 
 const LISTENERS: ((startListening: StartListening) => void)[] = [
   keepFavouriteStills,
+  keepMemberToken,
   keepCalendarRight,
 ];
 

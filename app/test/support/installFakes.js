@@ -7,6 +7,8 @@ jest.doMock(require.resolve('expo-calendar').replace(/index\.ts$/, 'ExpoCalendar
   __esModule: true,
   default: require('../fakes/expoCalendar').nativeCalendarModule,
 }));
+jest.mock('expo-secure-store', () => require('../fakes/expoSecureStore'));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-network', () => require('../fakes/expoNetwork'));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),

@@ -26,6 +26,7 @@ export const Me = z.object({
   email: z.string(),
   displayName: z.string(),
   company: z.string(),
+  photoUrl: z.optional(z.string()),
   accreditationType: AccreditationType,
   edition: z.int(),
   incomingRequests: z.int(),

@@ -29,7 +29,8 @@ export const ContactRequest = z.object({
 });
 export type ContactRequest = z.output<typeof ContactRequest>;
 
-export const Direction = z.enum(['incoming', 'outgoing'], 'must be incoming or outgoing');
+export const DIRECTIONS = ['incoming', 'outgoing'] as const;
+export const Direction = z.enum(DIRECTIONS, 'must be incoming or outgoing');
 export type Direction = z.output<typeof Direction>;
 export const RequestsQuery = z.extend(PageQuery, { direction: z.optional(Direction) });
 export type RequestsQuery = z.output<typeof RequestsQuery>;

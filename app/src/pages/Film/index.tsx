@@ -12,6 +12,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useProgramme } from '@/hooks/useProgramme';
 import type { PageProps } from '@/router/routes';
 
+import { SalesSlot } from '../Members/SalesSlot';
 import { FilmFacts } from './FilmFacts';
 import { FilmFrame } from './FilmFrame';
 import { FilmHeading } from './FilmHeading';
@@ -50,6 +51,7 @@ function FilmDetail({ film }: { film: Film }): ReactNode {
       <FilmScreenings showings={showings} />
       <ScreensWith film={film} />
       <FilmLinks film={film} />
+      <SalesSlot filmId={film.id} />
     </FilmFrame>
   );
 }

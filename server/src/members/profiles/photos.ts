@@ -4,7 +4,7 @@ import type { Member } from '../member';
 import { refuse } from '../refuse';
 import { profileSeenBy } from './profiles';
 
-const SIDE = 400;
+const SIDE = 320;
 const MAX_PIXELS = 60_000_000;
 const FORMATS = ['jpeg', 'png', 'webp'];
 
