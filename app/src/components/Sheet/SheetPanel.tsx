@@ -1,9 +1,11 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,12 +21,17 @@ import { Overlay } from '../Overlay';
 interface Props {
   title: string;
   onClose: () => void;
+  /** A form's buttons, fixed at the foot. Only its handle drags such a sheet, so that pickers can spin. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 const SLIDE = { duration: 220 };
 
-export function SheetPanel({ title, onClose, children }: Props): ReactNode {
+// A footer component made on each render would be mounted anew and lose the focus.
+const FooterContent = createContext<ReactNode>(null);
+
+export function SheetPanel({ title, onClose, footer, children }: Props): ReactNode {
   const strings = useStrings(commonStrings);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -32,31 +39,39 @@ export function SheetPanel({ title, onClose, children }: Props): ReactNode {
   return (
     <Overlay label={title} onRequestClose={onClose}>
       <GestureHandlerRootView>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          onClose={onClose}
-          animationConfigs={SLIDE}
-          maxDynamicContentSize={height - insets.top - space.xxl}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          style={{ marginHorizontal: Math.max(0, (width - READING_WIDTH) / 2) }}
-        >
-          <BottomSheetScrollView
-            contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + space.md }]}
+        <FooterContent value={footer}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableContentPanningGesture={!footer}
+            footerComponent={footer ? Footer : undefined}
+            onClose={onClose}
+            animationConfigs={SLIDE}
+            maxDynamicContentSize={height - insets.top - space.xxl}
+            backdropComponent={Backdrop}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            style={{ marginHorizontal: Math.max(0, (width - READING_WIDTH) / 2) }}
           >
-            <View style={styles.header}>
-              <AppText variant="heading" level={2} style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label={strings.close} onPress={onClose} />
-            </View>
-            {children}
-          </BottomSheetScrollView>
-        </BottomSheet>
+            <BottomSheetScrollView
+              contentContainerStyle={[
+                styles.body,
+                { paddingBottom: (footer ? 0 : insets.bottom) + space.md },
+              ]}
+              enableFooterMarginAdjustment={Boolean(footer)}
+            >
+              <View style={styles.header}>
+                <AppText variant="heading" level={2} style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label={strings.close} onPress={onClose} />
+              </View>
+              {children}
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </FooterContent>
       </GestureHandlerRootView>
     </Overlay>
   );
@@ -74,6 +89,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       disappearsOnIndex={-1}
       opacity={0.7}
     />
+  );
+}
+
+function Footer(props: BottomSheetFooterProps): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + space.sm;
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={[styles.footer, { paddingBottom }]}>{useContext(FooterContent)}</View>
+    </BottomSheetFooter>
   );
 }
 
@@ -103,4 +127,11 @@ const styles = StyleSheet.create({
   body: { paddingHorizontal: space.md, gap: space.md },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
   title: { flex: 1 },
+  footer: {
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.fill,
+    backgroundColor: colors.sheet,
+  },
 });
