@@ -11,7 +11,7 @@ import { AppText } from './AppText';
 export interface Row {
   key: string;
   /** Rows of one type recycle each other's views. */
-  type: string;
+  type?: string;
 }
 
 export interface RowListHandle {
@@ -36,7 +36,7 @@ const AT_REST_MS = 200;
 const NO_AUTOMATIC_SCROLLING = { disabled: true };
 
 const keyOf = (row: Row): string => row.key;
-const typeOf = (row: Row): string => row.type;
+const typeOf = (row: Row): string => row.type ?? 'row';
 
 /** Every long list: recycled rows, pull-to-refresh, clear of the tab bar, able to keep its place. */
 export function RowList<Item extends Row>({
@@ -57,11 +57,10 @@ export function RowList<Item extends Row>({
   }));
 
   useImperativeHandle(ref, () => ({
-    jumpTo: key =>
-      void list.current?.scrollToIndex({
-        index: rows.findIndex(row => row.key === key),
-        animated: false,
-      }),
+    jumpTo(key) {
+      const index = rows.findIndex(row => row.key === key);
+      if (list.current) showAtTop(list.current, index);
+    },
     jumpToTop: () => list.current?.scrollToTop({ animated: false }),
   }));
   useEffect(() => () => clearTimeout(restTimer.current), []);
@@ -74,9 +73,13 @@ export function RowList<Item extends Row>({
       onMoved?.({ offset, anchor: list.current.props.data?.[topRowOf(list.current)]?.key });
     }, AT_REST_MS);
   };
-  const restoreOffset = (): void => {
+  const settleAtStart = (): void => {
+    if (!list.current) return;
     if (start.index < 0 && start.offset > 0)
-      list.current?.scrollToOffset({ offset: start.offset, animated: false });
+      list.current.scrollToOffset({ offset: start.offset, animated: false });
+    // A list too short to scroll sends no scroll event, and would leave its first rows blank.
+    if (start.index > 0 && spareHeight(list.current) <= 0)
+      void list.current.scrollToIndex({ index: 0, animated: false });
   };
 
   return (
@@ -86,7 +89,7 @@ export function RowList<Item extends Row>({
       keyExtractor={keyOf}
       getItemType={typeOf}
       initialScrollIndex={start.index > 0 ? start.index : undefined}
-      onLoad={restoreOffset}
+      onLoad={settleAtStart}
       onScroll={onMoved && reportAtRest}
       maintainVisibleContentPosition={NO_AUTOMATIC_SCROLLING}
       keyboardShouldPersistTaps="handled"
@@ -95,6 +98,17 @@ export function RowList<Item extends Row>({
       {...rest}
     />
   );
+}
+
+function spareHeight<Item>(list: FlashListRef<Item>): number {
+  return list.getChildContainerDimensions().height - list.getWindowSize().height;
+}
+
+/** For one of the last rows, `scrollToIndex` would stop short and leave it under the tab bar. */
+function showAtTop<Item>(list: FlashListRef<Item>, index: number): void {
+  if ((list.getLayout(index)?.y ?? 0) > Math.max(0, spareHeight(list)))
+    list.scrollToEnd({ animated: false });
+  else void list.scrollToIndex({ index, animated: false });
 }
 
 /** A row with only a sliver in view does not count, or each restart would creep up by one. */

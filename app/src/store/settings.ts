@@ -1,4 +1,5 @@
 import type { Language } from '@foyer/core/language';
+import { VIEWS, type ProgrammeView } from '@foyer/core/programme/views';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Format } from './persistence';
@@ -46,3 +47,6 @@ export const settingsSlice = createSlice({
 export const { languageChosen, listMoved } = settingsSlice.actions;
 
 export const selectLanguage = ({ settings }: RootState): Language => settings.language ?? 'en';
+
+export const selectView = ({ settings }: RootState): ProgrammeView =>
+  VIEWS.find(view => view === settings.listState.view) ?? 'az';

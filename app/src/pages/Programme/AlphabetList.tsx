@@ -1,30 +1,38 @@
-import type { FiledFilm } from '@foyer/core/programme/alphabet';
-import { useCallback, useMemo, type ReactNode, type RefObject } from 'react';
+import { listFilms, type Criteria } from '@foyer/core/programme/views';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCardColumns } from '@/components/FilmCard';
 import { gridRows, letterKey, renderGridRow } from '@/components/FilmGrid';
 import { RowList, type RowListHandle } from '@/components/RowList';
-import type { ListPosition } from '@/store/settings';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useProgramme } from '@/hooks/useProgramme';
 import { tw } from '@/utils/tw';
 
 import { INDEX_WIDTH, LetterIndex } from './LetterIndex';
+import type { ListPlace } from './useListPlace';
 
 interface Props {
-  films: readonly FiledFilm[];
-  list: RefObject<RowListHandle | null>;
-  startAt?: ListPosition;
-  onMoved?: (position: ListPosition) => void;
+  criteria: Criteria;
+  place: ListPlace;
+  whenEmpty: ReactNode;
 }
 
-export function AlphabetList({ films, list, ...position }: Props): ReactNode {
+export function AlphabetList({ criteria, place, whenEmpty }: Props): ReactNode {
+  const programme = useProgramme();
+  const language = useLanguage();
   const columns = useCardColumns();
-  const rows = useMemo(() => gridRows(films, columns), [films, columns]);
+  const list = useRef<RowListHandle>(null);
+  const rows = useMemo(
+    () => gridRows(listFilms(programme, language, criteria), columns),
+    [programme, language, criteria, columns],
+  );
   const letters = useMemo(
     () => rows.map(row => (row.type === 'letter' ? row.letter : '')).join(''),
     [rows],
   );
-  const jump = useCallback((letter: string) => list.current?.jumpTo(letterKey(letter)), [list]);
+  const jump = useCallback((letter: string) => list.current?.jumpTo(letterKey(letter)), []);
+  if (rows.length === 0) return whenEmpty;
 
   return (
     <View style={tw`flex-1`}>
@@ -33,7 +41,7 @@ export function AlphabetList({ films, list, ...position }: Props): ReactNode {
         rows={rows}
         renderItem={renderGridRow}
         paddingRight={INDEX_WIDTH}
-        {...position}
+        {...place}
       />
       <LetterIndex present={letters} onJump={jump} />
     </View>

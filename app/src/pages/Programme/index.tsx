@@ -1,23 +1,28 @@
-import { filmsAToZ } from '@foyer/core/programme/alphabet';
-import { filmMatches, searchTerm } from '@foyer/core/programme/search';
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { Filters } from '@foyer/core/programme/filters';
+import { viewAfterApplying, VIEWS } from '@foyer/core/programme/views';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
+import { ChipSwitch } from '@/components/ChipStrip';
 import { GRID_WIDTH } from '@/components/FilmCard';
 import { Page } from '@/components/Page';
 import { ProgrammeGate } from '@/components/ProgrammeGate';
-import type { RowListHandle } from '@/components/RowList';
 import { SearchField } from '@/components/SearchField';
-import { useLanguage, useStrings } from '@/hooks/useLanguage';
-import { useProgramme } from '@/hooks/useProgramme';
-import { useAppDispatch, useAppStore } from '@/hooks/useStore';
+import { useStrings } from '@/hooks/useLanguage';
 import { commonStrings } from '@/i18n/common';
 import { programmeStrings } from '@/i18n/programme';
-import { listMoved } from '@/store/settings';
+import { lazily } from '@/utils/lazily';
 import { tw } from '@/utils/tw';
 
+import { ActiveFilters } from './ActiveFilters';
 import { AlphabetList } from './AlphabetList';
+import { FilterButton } from './FilterButton';
+import { GroupedList } from './GroupedList';
+import { NoResults } from './NoResults';
+import { useCriteria } from './useCriteria';
+import { useListPlace } from './useListPlace';
+
+const DetailSearch = lazily(async () => (await import('./DetailSearch')).DetailSearch);
 
 export function ProgrammePage(): ReactNode {
   return (
@@ -30,47 +35,60 @@ export function ProgrammePage(): ReactNode {
 }
 
 function ProgrammeBrowser(): ReactNode {
-  const dispatch = useAppDispatch();
-  const store = useAppStore();
-  const language = useLanguage();
   const strings = useStrings(programmeStrings);
-  const programme = useProgramme();
-  const list = useRef<RowListHandle>(null);
-  const [query, setQuery] = useState('');
-  const term = searchTerm(query);
-  const films = useMemo(
-    () => filmsAToZ(programme, language).filter(({ film }) => filmMatches(film, term)),
-    [programme, language, term],
-  );
+  const { criteria, choices, query, setQuery, setFilters, reset } = useCriteria();
+  const { view, showView, place } = useListPlace(criteria);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const { filters } = criteria;
 
-  const search = useCallback((next: string) => {
-    list.current?.jumpToTop();
-    setQuery(next);
-  }, []);
+  const openSearch = (): void => {
+    Keyboard.dismiss();
+    setIsSearchOpen(true);
+  };
+  const apply = (next: Filters): void => {
+    setIsSearchOpen(false);
+    setFilters(next);
+    showView(viewAfterApplying(view, filters, next));
+  };
 
+  // Other results are another list: it starts at its own place, and never shrinks in mid-scroll.
+  const listKey = JSON.stringify([view, criteria]);
+  const whenEmpty = <NoResults view={view} criteria={criteria} onReset={reset} />;
   return (
     <>
-      <View style={tw`flex-row px-md pb-sm`}>
+      <View style={tw`flex-row gap-sm px-md pb-xs`}>
         <SearchField
           testID="programme-search"
           label={strings.search}
           query={query}
-          onSearch={search}
+          onSearch={setQuery}
         />
+        <FilterButton filters={filters} onPress={openSearch} />
       </View>
-      {films.length === 0 ? (
-        <EmptyState
-          icon="search"
-          title={strings.noResultsTitle}
-          text={strings.noResultsText}
-          action={{ label: strings.reset, onPress: () => setQuery('') }}
-        />
+      <ChipSwitch
+        label={strings.viewSwitch}
+        choices={VIEWS.map(value => ({ value, label: strings.views[value] }))}
+        chosen={view}
+        onChoose={showView}
+      />
+      <ActiveFilters filters={filters} choices={choices} onChange={setFilters} />
+      {view === 'az' ? (
+        <AlphabetList key={listKey} criteria={criteria} place={place} whenEmpty={whenEmpty} />
       ) : (
-        <AlphabetList
-          films={films}
-          list={list}
-          startAt={term ? undefined : store.getState().settings.listState}
-          onMoved={term ? undefined : position => dispatch(listMoved({ view: 'az', ...position }))}
+        <GroupedList
+          key={listKey}
+          view={view}
+          criteria={criteria}
+          place={place}
+          whenEmpty={whenEmpty}
+        />
+      )}
+      {isSearchOpen && (
+        <DetailSearch
+          filters={filters}
+          choices={choices}
+          onApply={apply}
+          onClose={() => setIsSearchOpen(false)}
         />
       )}
     </>

@@ -1,0 +1,38 @@
+import { counted, defineStrings } from './strings';
+
+export const filterStrings = defineStrings({
+  en: {
+    title: 'Detail Search',
+    open: 'Filters',
+    openWith: (count: number) => `Filters, ${count} active`,
+    active: (count: number) => counted(count, 'active filter', 'active filters'),
+    remove: (name: string) => `Remove filter: ${name}`,
+    fields: { days: 'Date', venueIds: 'Cinema', countries: 'Country', sectionIds: 'Section' },
+    time: 'Start time',
+    from: 'From',
+    to: 'To',
+    anyTime: 'Any time',
+    fromTime: (time: string) => `From ${time}`,
+    toTime: (time: string) => `Until ${time}`,
+    showAll: (count: number) => `Show all ${count}`,
+    showFewer: 'Show fewer',
+    apply: 'Apply',
+  },
+  de: {
+    title: 'Detailsuche',
+    open: 'Filter',
+    openWith: count => `Filter, ${count} aktiv`,
+    active: count => counted(count, 'aktiver Filter', 'aktive Filter'),
+    remove: name => `Filter entfernen: ${name}`,
+    fields: { days: 'Datum', venueIds: 'Kino', countries: 'Land', sectionIds: 'Sektion' },
+    time: 'Beginn',
+    from: 'Von',
+    to: 'Bis',
+    anyTime: 'Beliebig',
+    fromTime: time => `Ab ${time}`,
+    toTime: time => `Bis ${time}`,
+    showAll: count => `Alle ${count} anzeigen`,
+    showFewer: 'Weniger anzeigen',
+    apply: 'Anwenden',
+  },
+});
