@@ -10,6 +10,7 @@ import { navigationTheme } from '@/constants/libraryThemes';
 import { FilmPage } from '@/pages/Film';
 import { DirectorFilmsPage, SectionFilmsPage } from '@/pages/Films';
 
+import { ArticlePage, EventPage, VenuePage } from './lazyPages';
 import { linking } from './linking';
 import type { RootRoutes } from './routes';
 import { STACK_OPTIONS, stackLayout } from './stackOptions';
@@ -35,6 +36,9 @@ export function Router(): ReactNode {
           <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={stackLayout}>
             <Stack.Screen name="Tabs" component={Tabs} options={{ presentation: 'card' }} />
             <Stack.Screen name="Film" component={FilmPage} />
+            <Stack.Screen name="Event" component={EventPage} />
+            <Stack.Screen name="Venue" component={VenuePage} />
+            <Stack.Screen name="Article" component={ArticlePage} />
             <Stack.Screen name="DirectorFilms" component={DirectorFilmsPage} />
             <Stack.Screen name="SectionFilms" component={SectionFilmsPage} />
             <Stack.Screen name="Missing" component={MissingPage} />

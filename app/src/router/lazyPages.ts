@@ -4,4 +4,7 @@ import { lazily } from '@/utils/lazily';
 export const PlannerPage = lazily(async () => (await import('@/pages/Planner')).PlannerPage);
 export const VenuesPage = lazily(async () => (await import('@/pages/Venues')).VenuesPage);
 export const InfoPage = lazily(async () => (await import('@/pages/Info')).InfoPage);
+export const EventPage = lazily(async () => (await import('@/pages/Event')).EventPage);
+export const VenuePage = lazily(async () => (await import('@/pages/Venue')).VenuePage);
+export const ArticlePage = lazily(async () => (await import('@/pages/Article')).ArticlePage);
 export const MembersPage = lazily(async () => (await import('@/pages/Members')).MembersPage);

@@ -38,6 +38,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Film: 'film/:id',
       Event: 'event/:id',
       Venue: 'venue/:id',
+      Article: 'info/:id',
       DirectorFilms: 'director/:name',
       SectionFilms: 'section/:id',
       Missing: '*',

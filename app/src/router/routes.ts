@@ -27,6 +27,7 @@ export type RootRoutes = {
   Film: { id: string };
   Event: { id: string };
   Venue: { id: string };
+  Article: { id: string };
   DirectorFilms: { name: string };
   SectionFilms: { id: string };
   Missing: undefined;
