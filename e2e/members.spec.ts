@@ -74,7 +74,7 @@ test('acceptance check 12: Rights & Sales is on the film page for members only',
 }) => {
   await openAs(page, 'industry@example.org');
   await button(page, 'Rights & Sales').click();
-  await button(page, 'The Quiet Year').click();
+  await button(page, /^The Quiet Year/).click();
   await expect(page).toHaveURL('/film/quiet');
   await expect(text(page, 'Maré Alta Sales')).toBeVisible();
   await expect(text(page, 'Germany, Austria, Switzerland, France')).toBeVisible();

@@ -27,8 +27,11 @@ const accreditedRoutes: Routes = async (app, services) => {
 
 export const memberRoutes: Routes = async (app, services) => {
   await describeApi(app);
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onRequest', async ({ headers }, reply) => {
     reply.header('cache-control', 'no-store');
+    // Many clients declare JSON on every call, and Fastify refuses that without a body.
+    const hasBody = Number(headers['content-length']) > 0 || headers['transfer-encoding'];
+    if (!hasBody) delete headers['content-type'];
   });
   await app.register(accountRoutes, services);
   await app.register(accreditedRoutes, services);

@@ -77,7 +77,7 @@ describe.each(DATABASES)('accounts on %s', kind => {
   test('signing out ends that sign-in only', async () => {
     const member = await area.member();
     const other = area.caller((await signIn(member.email, PASSWORD)).body.token);
-    await member.post('/auth/sign-out');
+    await member.post('/auth/sign-out', undefined, { 'content-type': 'application/json' });
     expect(outcome(await member.get('/me'))).toBe('401 signedOut');
     expect(outcome(await other.get('/me'))).toBe('200');
   });
