@@ -39,6 +39,8 @@ interface Fault {
   onDeath?: () => void;
 }
 
+const DEVICE_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 /** The phone behind the fake expo-calendar: what a test sets up, does as the user, and inspects. */
 class Phone {
   os: string = Platform.OS;
@@ -96,7 +98,7 @@ class Phone {
       title: '',
       location: null,
       notes: null,
-      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      timeZone: DEVICE_ZONE,
       alarms: [],
       ...details,
       id: this.newId(),
