@@ -93,8 +93,8 @@ export const calendarStrings = defineStrings({
       absent: 'Kalender',
       present: 'Im Kalender',
       behind: 'Nicht aktuell',
-      downloaded: 'Geladen',
-      downloadOutdated: 'Neu laden',
+      downloaded: 'Datei geladen',
+      downloadOutdated: 'Erneut laden',
     },
     spoken: {
       absent: '',

@@ -2,6 +2,9 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
+// The app loads it on first use, which on a cold cache outlasts a test's patience.
+import '@/components/Sheet/SheetPanel';
+
 import { phone } from '../fakes/expoCalendarPhone';
 import { closeApp, disk, openApp, openTab, pause, press, returnToForeground, row, server, setTime, smallFeed, syncAgain, syncTo } from '../support/app';
 

@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { Feed } from '@foyer/core/feed/schema';
 import fc from 'fast-check';
 
@@ -25,6 +27,7 @@ const MARKS = {
   on: /^(Alpha|Bravo|Shorts)/,
 };
 const OWN_NOTE = 'Meet Anna at the bar';
+const FEEDS = new Map();
 const HOUR = 3_600_000;
 const FIRST_START = Date.parse('2037-02-12T18:00Z');
 
@@ -66,7 +69,6 @@ const sequences = fc.array(
 
 class World {
   shows = SHOWS.map(({ name, ids }) => ({ name, ids, status: 'on', hours: 0, venue: 0 }));
-  version = 0;
   /** Entries that the user deleted or had removed, and has not asked for since. */
   unwanted = new Set(SHOWS.map(({ name }) => name));
   /** Entries known to exist; they may go only by the user's wish. */
@@ -110,6 +112,13 @@ class World {
     selectProgramme(this.app.store.getState()).showingByKey.get(this.keyOf(action));
 
   deliverFeed() {
+    const version = JSON.stringify(this.shows);
+    if (!FEEDS.has(version)) FEEDS.set(version, this.feedNow(version));
+    const { dispatch, getState } = this.app.store;
+    dispatch(programmeReplaced({ feed: FEEDS.get(version), previous: getState().programme.feed }));
+  }
+
+  feedNow(version) {
     const screenings = this.shows.flatMap(({ ids, status, venue }, index) =>
       (status === 'dropped' ? [] : ids).map(id => ({
         id,
@@ -121,8 +130,8 @@ class World {
         slotId: ids.length > 1 ? 'shorts' : undefined,
       })),
     );
-    const feed = Feed.parse({
-      meta: { edition: 2037, version: `v${(this.version += 1)}` },
+    return Feed.parse({
+      meta: { edition: 2037, version },
       films: SHOWS.flatMap(({ name, ids }) => ids.map(id => ({ id, titleOriginal: name }))),
       screenings,
       events: [
@@ -136,9 +145,6 @@ class World {
       ],
       venues: [0, 1].map(venue => ({ id: `v${venue}`, name: `Cinema ${venue}` })),
     });
-    this.app.store.dispatch(
-      programmeReplaced({ feed, previous: this.app.store.getState().programme.feed }),
-    );
   }
 
   /** Runs the app's work to its end or its death. True if nothing went wrong. */
@@ -165,7 +171,7 @@ class World {
       dispatch(action);
       return dispatch(listCalendars('check'));
     });
-    expect(phone.prompts).toBe(prompts);
+    assert.equal(phone.prompts, prompts, 'a sync prompted');
     if (hasWorked) this.checkNothingIsStale();
   }
 
@@ -183,7 +189,7 @@ class World {
         const hasWorked = await this.run(action.fault, dispatch =>
           Promise.all(Array.from({ length: action.taps }, () => tap(dispatch))),
         );
-        if (hasWorked) expect(this.entriesOf(current)).toHaveLength(1);
+        if (hasWorked) assert.equal(this.entriesOf(current).length, 1, 'not added once');
         return;
       }
       case 'star':
@@ -194,7 +200,7 @@ class World {
         const hasWorked = await this.run(action.fault, dispatch =>
           dispatch(removeFromCalendar(showing.key)),
         );
-        if (hasWorked) expect(this.entriesOf(current)).toEqual([]);
+        if (hasWorked) assert.equal(this.entriesOf(current).length, 0, 'not removed');
         if (this.entriesOf(current).length === 0) this.forget(current, entry);
         return;
       }
@@ -232,36 +238,36 @@ class World {
     this.kept.delete(entry);
   }
 
+  // With assert, because expect would take a third of the run.
   checkAlways() {
     for (const current of this.shows) {
       const entries = this.entriesOf(current);
-      expect(entries.length).toBeLessThanOrEqual(this.unwanted.has(current.name) ? 0 : 1);
+      assert(entries.length <= 1, 'a duplicate');
+      assert(entries.length === 0 || !this.unwanted.has(current.name), 'an entry came back');
       entries.forEach(entry => this.kept.add(entry));
     }
-    expect(phone.events).toHaveLength(this.strangers.length + this.kept.size);
-    expect(this.strangers.filter(event => phone.touched.has(event))).toEqual([]);
-    expect([...this.annotated].filter(entry => !entry.notes.includes(OWN_NOTE))).toEqual([]);
+    assert.equal(phone.events.length, this.strangers.length + this.kept.size, 'an entry was lost');
+    assert(!this.strangers.some(event => phone.touched.has(event)), 'a foreign entry was touched');
+    assert([...this.annotated].every(entry => entry.notes.includes(OWN_NOTE)), 'a note was lost');
   }
 
   checkNothingIsStale() {
     this.shows.forEach((current, index) => {
       const [entry] = this.entriesOf(current);
       const showing = this.showingOf({ show: index, film: 0 });
-      if (showing)
-        expect(selectEntryState(this.app.store.getState(), showing)).toBe(
-          entry ? 'present' : 'absent',
-        );
-      if (!entry) return;
-      expect(entry.title).toMatch(MARKS[current.status]);
       if (showing) {
-        expect([Date.parse(entry.startDate), entry.location]).toEqual([
-          this.startOf(index),
-          `Cinema ${current.venue}`,
-        ]);
+        const state = selectEntryState(this.app.store.getState(), showing);
+        assert.equal(state, entry ? 'present' : 'absent');
+      }
+      if (!entry) return;
+      assert.match(entry.title, MARKS[current.status]);
+      if (showing) {
+        assert.equal(Date.parse(entry.startDate), this.startOf(index));
+        assert.equal(entry.location, `Cinema ${current.venue}`);
       }
       const offsets = entry.alarms.map(alarm => alarm.relativeOffset);
-      if (current.status !== 'on') expect(offsets).toEqual([]);
-      else if (this.annotated.has(entry)) expect(offsets).toContain(-120);
+      if (current.status !== 'on') assert.equal(offsets.length, 0, 'it still rings');
+      else if (this.annotated.has(entry)) assert(offsets.includes(-120), 'an alarm was lost');
     });
   }
 }

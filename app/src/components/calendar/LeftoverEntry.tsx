@@ -1,8 +1,10 @@
+import { slotOf } from '@foyer/core/programme/programme';
 import type { Showing } from '@foyer/core/programme/showing';
 import type { ReactNode } from 'react';
 
 import { useCalendarEntry } from '@/hooks/useCalendarEntry';
 import { useStrings } from '@/hooks/useLanguage';
+import { useProgramme } from '@/hooks/useProgramme';
 import { useShowingName } from '@/hooks/useShowingName';
 import { useAppSelector } from '@/hooks/useStore';
 import { calendarStrings } from '@/i18n/calendar';
@@ -16,6 +18,9 @@ export function LeftoverEntry({ showing }: { showing: Showing }): ReactNode {
   const strings = useStrings(calendarStrings);
   const name = useShowingName(showing);
   const wasDownloaded = useAppSelector(state => selectDownload(state, showing) !== undefined);
+  // A shorts programme goes on without this film, and its entry stays right.
+  const goesOn = slotOf(useProgramme(), showing).some(({ status }) => status !== 'cancelled');
+  if (goesOn) return null;
   if (wasDownloaded)
     return <IconLine icon="calendar-outline" text={strings.cancelledAfterDownload} />;
   return <RemoveEntryButton showingKey={showing.key} name={name} />;

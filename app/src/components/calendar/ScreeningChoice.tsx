@@ -68,9 +68,11 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.md - space.xs,
     borderRadius: radius.lg,
-    backgroundColor: colors.fill,
+    borderWidth: 1,
+    borderColor: colors.fill,
+    backgroundColor: colors.card,
   },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md - space.xs },
   lines: { flex: 1, gap: 2 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: 2 },
 });

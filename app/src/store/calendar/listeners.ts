@@ -7,7 +7,7 @@ import { programmeReplaced, syncSucceeded } from '../programme';
 import { languageChosen } from '../settings';
 import type { StartListening } from '../store';
 import { refreshEntries } from './entries';
-import { selectIsFollowed } from './selectors';
+import { selectFollowed } from './selectors';
 import { movesFound } from './slice';
 
 export function keepCalendarRight(startListening: StartListening): void {
@@ -24,8 +24,7 @@ export function keepCalendarRight(startListening: StartListening): void {
       const state = getState();
       const before = indexFeed(previous).showingByKey;
       const formerly: Record<string, Whereabouts> = {};
-      for (const showing of indexFeed(feed).showings) {
-        if (!selectIsFollowed(state, showing)) continue;
+      for (const showing of selectFollowed(state)) {
         const key = planKey(edition, showing.key);
         const old = before.get(showing.key);
         // After two moves, the user still remembers the first time.

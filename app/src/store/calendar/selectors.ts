@@ -11,7 +11,7 @@ import { calendarIssuer } from '@/services/calendar/issuer';
 import type { EntryRecord } from '@/services/calendar/types';
 import { serverAddress } from '@/services/serverAddress';
 
-import { selectIsStarred, selectPlanKey } from '../favourites';
+import { selectIsStarred, selectPlan, selectPlanKey } from '../favourites';
 import { selectProgramme } from '../programme';
 import { selectLanguage } from '../settings';
 import type { RootState } from '../store';
@@ -94,9 +94,14 @@ export function selectUnwantedRecord(state: RootState, key: string): EntryRecord
 /** Where a followed showing was before it moved, until the user dismisses the notice. */
 export function selectFormer(state: RootState, showing: Showing): Whereabouts | undefined {
   const was = state.calendar.formerly[selectPlanKey(state, showing)];
-  return was && selectIsFollowed(state, showing) ? was : undefined;
+  return was && selectFollowed(state).includes(showing) ? was : undefined;
 }
 
-/** The showings whose changes the user should hear of. */
-export const selectIsFollowed = (state: RootState, showing: Showing): boolean =>
-  selectIsStarred(state, showing) || selectEntryState(state, showing) !== 'absent';
+/** The starred and calendared showings, whose changes the user should hear of. */
+export function selectFollowed(state: RootState): Showing[] {
+  const programme = selectProgramme(state);
+  if (!programme) return [];
+  const anchors = [...selectRecords(state).map(({ marker }) => marker), ...Object.values(state.calendar.downloads)];
+  const calendared = anchors.flatMap(anchor => showingAt(programme, anchor) ?? []);
+  return [...selectPlan(state), ...calendared.flatMap(showing => slotOf(programme, showing))];
+}
