@@ -4,9 +4,29 @@ import { Platform } from 'react-native';
 
 // The app loads it on first use, which on a cold cache outlasts a test's patience.
 import '@/components/Sheet/SheetPanel';
+import { useShowingName } from '@/hooks/useShowingName';
 
 import { phone } from '../fakes/expoCalendarPhone';
-import { closeApp, disk, openApp, openTab, pause, press, returnToForeground, row, server, setTime, smallFeed, syncAgain, syncTo } from '../support/app';
+import {
+  closeApp,
+  disk,
+  openApp,
+  openTab,
+  pause,
+  press,
+  returnToForeground,
+  row,
+  server,
+  setTime,
+  smallFeed,
+  syncAgain,
+  syncTo,
+} from '../support/app';
+
+// Every part of a row calls it as it draws, so its calls tell which rows were redrawn.
+jest.mock('@/hooks/useShowingName', () => ({
+  useShowingName: jest.fn(jest.requireActual('@/hooks/useShowingName').useShowingName),
+}));
 
 const ADD = /^Add to calendar/;
 const STAR = /^Favourite/;
@@ -21,17 +41,27 @@ async function add(id = 's1') {
   await tapAdd(id);
   await row(`screening-${id}`).findByText('In calendar');
 }
-const isStarred = (id = 's1') => row(`screening-${id}`).queryByRole('button', { name: STAR, selected: true }) !== null;
+const isStarred = (id = 's1') =>
+  row(`screening-${id}`).queryByRole('button', { name: STAR, selected: true }) !== null;
 const offsets = event => event.alarms.map(alarm => alarm.relativeOffset);
 const titles = () => phone.events.map(event => event.title);
 const calendarsUsed = () => phone.events.map(event => event.calendar.title);
 
 function feedWith(changes) {
   const feed = smallFeed();
-  feed.screenings = feed.screenings.filter(({ id }) => changes[id] !== null).map(item => ({ ...item, ...changes[item.id] }));
+  feed.screenings = feed.screenings
+    .filter(({ id }) => changes[id] !== null)
+    .map(item => ({ ...item, ...changes[item.id] }));
   return feed;
 }
-const MOVED = { s1: { startsAt: '2027-02-12T21:00', endsAt: '2027-02-12T22:40', venueId: 'babylon', hall: undefined } };
+const MOVED = {
+  s1: {
+    startsAt: '2027-02-12T21:00',
+    endsAt: '2027-02-12T22:40',
+    venueId: 'babylon',
+    hall: undefined,
+  },
+};
 const CANCELLED = { s1: { status: 'cancelled' } };
 
 describe('adding', () => {
@@ -53,7 +83,13 @@ describe('adding', () => {
         alarms: [{ relativeOffset: -30 }],
       },
     ]);
-    for (const fact of ['Mara Lindberg', 'Subtitles: English', 'U2 to Markt', 'https://tickets.example.org/s1', `${server.url}/film/quiet`]) {
+    for (const fact of [
+      'Mara Lindberg',
+      'Subtitles: English',
+      'U2 to Markt',
+      'https://tickets.example.org/s1',
+      `${server.url}/film/quiet`,
+    ]) {
       expect(phone.events[0].notes).toContain(fact);
     }
 
@@ -62,7 +98,11 @@ describe('adding', () => {
     await press('Open in calendar');
     await waitFor(() => expect(phone.opened).toEqual(phone.events));
     expect([phone.events.length, phone.prompts]).toEqual([1, 1]);
-    await waitFor(() => expect(disk.values.get('foyer:calendar')).toContain(`"calendarEventId":"${phone.events[0].id}"`));
+    await waitFor(() =>
+      expect(disk.values.get('foyer:calendar')).toContain(
+        `"calendarEventId":"${phone.events[0].id}"`,
+      ),
+    );
   });
 
   test('acceptance check 8: a refusal is explained, and the favourites are unchanged', async () => {
@@ -120,7 +160,9 @@ describe('adding', () => {
     for (const id of ['s1', 's2']) {
       fireEvent.press(screen.getByTestId('calendar-bar'));
       const choice = within(await screen.findByTestId(`choice-${id}`));
-      expect(choice.getByText(id === 's1' ? /^Overlaps Amber Coast/ : 'Fits your plan')).toBeOnTheScreen();
+      expect(
+        choice.getByText(id === 's1' ? /^Overlaps Amber Coast/ : 'Fits your plan'),
+      ).toBeOnTheScreen();
       await press(ADD, choice);
       await row(`screening-${id}`).findByText('In calendar');
     }
@@ -137,6 +179,16 @@ describe('adding', () => {
     setTime('2027-02-13T01:16+01:00');
     await returnToForeground();
     expect(screen.queryByTestId('calendar-bar')).toBeNull();
+  });
+
+  test('starring and adding redraw only their own row', async () => {
+    await openFilm('amber');
+    await add('s3');
+    jest.mocked(useShowingName).mockClear();
+    await press(STAR, row('screening-s4'));
+    await add('s4');
+    const redrawn = jest.mocked(useShowingName).mock.calls.map(([showing]) => showing.id);
+    expect(new Set(redrawn)).toEqual(new Set(['s4']));
   });
 
   test('a shorts programme is one entry', async () => {
@@ -193,7 +245,10 @@ describe('which calendar', () => {
     await openFilm();
     await add('s1');
     await add('s2');
-    expect(phone.calendars).toMatchObject([{ title: 'Holidays' }, { title: 'Testival', isLocal: true }]);
+    expect(phone.calendars).toMatchObject([
+      { title: 'Holidays' },
+      { title: 'Testival', isLocal: true },
+    ]);
     expect(calendarsUsed()).toEqual(['Testival', 'Testival']);
   });
 
@@ -209,22 +264,27 @@ describe('which calendar', () => {
 
     phone.deleteCalendar(films);
     await add('s2');
-    expect(screen.getByText('“Films” is no longer available. Added to calendar “Personal”')).toBeOnTheScreen();
+    expect(
+      screen.getByText('“Films” is no longer available. Added to calendar “Personal”'),
+    ).toBeOnTheScreen();
     expect(calendarsUsed()).toEqual(['Personal']);
   });
 
-  testOn('android')('an entry in a calendar hidden since is found by id, or else not doubled', async () => {
-    await openFilm();
-    await add();
-    phone.calendars[0].isHidden = true;
-    await syncTo(feedWith(MOVED));
-    await waitFor(() => expect(phone.events[0].startDate).toBe('2027-02-12T20:00:00.000Z'));
+  testOn('android')(
+    'an entry in a calendar hidden since is found by id, or else not doubled',
+    async () => {
+      await openFilm();
+      await add();
+      phone.calendars[0].isHidden = true;
+      await syncTo(feedWith(MOVED));
+      await waitFor(() => expect(phone.events[0].startDate).toBe('2027-02-12T20:00:00.000Z'));
 
-    phone.events[0].id = phone.newId();
-    await tapAdd();
-    await screen.findByText('Calendar is hidden');
-    expect(phone.events).toHaveLength(1);
-  });
+      phone.events[0].id = phone.newId();
+      await tapAdd();
+      await screen.findByText('Calendar is hidden');
+      expect(phone.events).toHaveLength(1);
+    },
+  );
 });
 
 describe('never a duplicate', () => {
@@ -296,7 +356,10 @@ describe('staying right', () => {
     await syncTo(feedWith(MOVED));
     await waitFor(() => expect(entry.startDate).toBe('2027-02-12T20:00:00.000Z'));
     expect(phone.events).toEqual([entry]);
-    expect([entry.location, offsets(entry)]).toEqual(['Babylon, Ringweg 9, 10623 Berlin', [-30, -120]]);
+    expect([entry.location, offsets(entry)]).toEqual([
+      'Babylon, Ringweg 9, 10623 Berlin',
+      [-30, -120],
+    ]);
     expect(entry.notes).toContain('Row 5, with Anna');
     expect(entry.notes).not.toContain('U2');
 
@@ -323,7 +386,9 @@ describe('staying right', () => {
   test('a cancelled row is struck through and offers only removal', async () => {
     await addAndAnnotate();
     await syncTo(feedWith(CANCELLED));
-    expect(await row('screening-s1').findByText('19:30–21:10')).toHaveStyle({ textDecorationLine: 'line-through' });
+    expect(await row('screening-s1').findByText('19:30–21:10')).toHaveStyle({
+      textDecorationLine: 'line-through',
+    });
     expect(row('screening-s1').queryByRole('button', { name: ADD })).toBeNull();
     await press(/^Remove from calendar/, row('screening-s1'));
     await screen.findByText('Removed from calendar');
@@ -382,7 +447,9 @@ describe('staying right', () => {
     phone.events.forEach((event, index) => (event.notes += `\nNote ${index}`));
     const together = { ...MOVED.s1, slotId: 'double' };
     await syncTo(feedWith({ s1: together, s2: together }));
-    await waitFor(() => expect(phone.events).toMatchObject([{ startDate: '2027-02-12T20:00:00.000Z' }]));
+    await waitFor(() =>
+      expect(phone.events).toMatchObject([{ startDate: '2027-02-12T20:00:00.000Z' }]),
+    );
     expect(phone.events[0].notes).toMatch(/Note 0\s+Note 1$/);
   });
 

@@ -248,7 +248,10 @@ class World {
     }
     assert.equal(phone.events.length, this.strangers.length + this.kept.size, 'an entry was lost');
     assert(!this.strangers.some(event => phone.touched.has(event)), 'a foreign entry was touched');
-    assert([...this.annotated].every(entry => entry.notes.includes(OWN_NOTE)), 'a note was lost');
+    assert(
+      [...this.annotated].every(entry => entry.notes.includes(OWN_NOTE)),
+      'a note was lost',
+    );
   }
 
   checkNothingIsStale() {

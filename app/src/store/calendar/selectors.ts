@@ -101,7 +101,10 @@ export function selectFormer(state: RootState, showing: Showing): Whereabouts | 
 export function selectFollowed(state: RootState): Showing[] {
   const programme = selectProgramme(state);
   if (!programme) return [];
-  const anchors = [...selectRecords(state).map(({ marker }) => marker), ...Object.values(state.calendar.downloads)];
+  const anchors = [
+    ...selectRecords(state).map(({ marker }) => marker),
+    ...Object.values(state.calendar.downloads),
+  ];
   const calendared = anchors.flatMap(anchor => showingAt(programme, anchor) ?? []);
   return [...selectPlan(state), ...calendared.flatMap(showing => slotOf(programme, showing))];
 }
