@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import {
   serializerCompiler,
@@ -9,8 +8,10 @@ import {
 import { LiveProgramme } from '../programme/live';
 import type { Services } from '../services';
 import { answerError, ApiError } from './errors';
+import { ANY_ORIGIN, securityHeaders } from './headers';
 import { loggerOptions, logResponse, type LogStream } from './logging';
 import { ROUTES } from './routes';
+import { httpServer } from './server';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -26,13 +27,17 @@ export interface AppOptions {
 
 export async function buildApp(services: Services, options: AppOptions = {}) {
   const { config, db } = services;
+  const commonHeaders = securityHeaders(config);
+  const programme: LiveProgramme = new LiveProgramme(db, err =>
+    app.log.error({ err }, 'cannot read the programme'),
+  );
   const app = Fastify({
     logger: loggerOptions(config.logLevel, options.logStream),
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     frameworkErrors: answerError,
     routerOptions: { maxParamLength: 1_000 },
-    requestTimeout: 120_000,
+    serverFactory: route => httpServer(route, programme, commonHeaders),
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
@@ -42,22 +47,14 @@ export async function buildApp(services: Services, options: AppOptions = {}) {
     throw new ApiError(404, 'notFound', 'There is nothing at this address.');
   });
   app.addHook('onResponse', logResponse);
-  app.decorate(
-    'programme',
-    new LiveProgramme(db, err => app.log.error({ err }, 'cannot read the programme')),
-  );
-  await app.register(helmet, {
-    // The web routes set the policy, which depends on the page that they send.
-    contentSecurityPolicy: false,
-    crossOriginOpenerPolicy: false,
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    strictTransportSecurity: config.publicUrl.startsWith('https:') && { includeSubDomains: false },
-    xFrameOptions: { action: 'deny' },
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(commonHeaders);
+    done();
   });
-  // Any origin may call: sign-ins travel as bearer tokens, which no browser adds by itself.
+  app.decorate('programme', programme);
   await app.register(cors, {
+    origin: ANY_ORIGIN,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['etag', 'retry-after'],
     maxAge: 7_200,
   });
 

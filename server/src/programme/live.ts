@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import { indexById } from '@foyer/core/collections';
 import type { Feed, Film, ProgrammeMeta } from '@foyer/core/feed/schema';
@@ -5,25 +6,21 @@ import type { Db } from '../db/schema';
 import { currentBodies, currentMeta } from './store';
 
 const RECHECK_AFTER_MS = 250;
+const PATIENCE_MS = 500;
 
 export class PublishedProgramme {
   readonly meta: ProgrammeMeta;
-  readonly etag: string;
+  readonly json: Buffer;
   readonly gzip: Buffer;
   readonly brotli: Buffer;
-  #json?: Buffer;
   #feed?: Feed;
   #films?: Map<string, Film>;
 
   constructor(row: { meta: string; gzip: Buffer; brotli: Buffer }) {
     this.meta = JSON.parse(row.meta);
-    this.etag = `W/"${this.meta.version}"`;
+    this.json = gunzipSync(row.gzip);
     this.gzip = row.gzip;
     this.brotli = row.brotli;
-  }
-
-  get json(): Buffer {
-    return (this.#json ??= gunzipSync(this.gzip));
   }
 
   get feed(): Feed {
@@ -46,11 +43,19 @@ export class LiveProgramme {
     private readonly onError: (error: unknown) => void,
   ) {}
 
+  /** The programme, if the database confirmed it a moment ago. */
+  recent(): PublishedProgramme | undefined {
+    return performance.now() - this.#checkedAt > RECHECK_AFTER_MS ? undefined : this.#held;
+  }
+
   async current(): Promise<PublishedProgramme | undefined> {
     if (!this.#held) await this.refresh();
-    else if (performance.now() - this.#checkedAt > RECHECK_AFTER_MS) {
-      // Visitors keep their programme while the database is away.
-      await this.refresh().catch(this.onError);
+    else if (!this.recent()) {
+      // Visitors keep their programme while the database is away or stalls.
+      await Promise.race([
+        this.refresh().catch(this.onError),
+        sleep(PATIENCE_MS, null, { ref: false }),
+      ]);
     }
     return this.#held;
   }

@@ -1,11 +1,7 @@
 import { REVALIDATE } from '../http/caching';
 import { ApiError } from '../http/errors';
 import type { Routes } from '../http/routes';
-
-const accepting = (encoding: string) =>
-  new RegExp(`\\b${encoding}\\b(?!\\s*;\\s*q=0(?:\\.0*)?\\s*(?:,|$))`, 'i');
-const BROTLI = accepting('br');
-const GZIP = accepting('gzip');
+import { PROGRAMME_PATH, programmeAnswer } from './answers';
 
 export const programmeRoutes: Routes = async app => {
   async function published() {
@@ -14,22 +10,15 @@ export const programmeRoutes: Routes = async app => {
     return programme;
   }
 
-  app.get('/programme/meta', async (_request, reply) => {
+  app.get(`${PROGRAMME_PATH}/meta`, async (_request, reply) => {
     const { meta } = await published();
     reply.header('cache-control', REVALIDATE);
     return meta;
   });
 
-  app.get('/programme', async ({ headers }, reply) => {
-    const programme = await published();
-    reply.headers({ etag: programme.etag, 'cache-control': REVALIDATE, vary: 'accept-encoding' });
-    if (headers['if-none-match']?.includes(`"${programme.meta.version}"`)) {
-      return reply.code(304).send();
-    }
-    reply.type('application/json; charset=utf-8');
-    const accepted = headers['accept-encoding'] ?? '';
-    if (BROTLI.test(accepted)) return reply.header('content-encoding', 'br').send(programme.brotli);
-    if (GZIP.test(accepted)) return reply.header('content-encoding', 'gzip').send(programme.gzip);
-    return reply.send(programme.json);
+  // Most of these requests are answered before they get here: see http/server.ts.
+  app.get(PROGRAMME_PATH, async (request, reply) => {
+    const { status, headers, body } = programmeAnswer(await published(), request.headers);
+    return reply.code(status).headers(headers).send(body);
   });
 };

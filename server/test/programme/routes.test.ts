@@ -29,6 +29,17 @@ describe.each(DATABASES)('the programme on %s', kind => {
     expect((await get('/programme/meta')).json()).toEqual(plain.json().meta);
   });
 
+  test('is answered over a socket as the route answers it', async () => {
+    await festival.publish(programmeOf(3));
+    const url = await festival.app.listen({ host: '127.0.0.1', port: 0 });
+    const headers = { 'accept-encoding': 'gzip' };
+    await festival.app.programme.refresh();
+    const response = await fetch(`${url}/programme`, { headers });
+    const { date, connection, ...routed } = (await get('/programme', headers)).headers;
+    expect(Object.fromEntries(response.headers)).toMatchObject(routed);
+    expect(await response.json()).toEqual(await served(festival));
+  });
+
   test('is not sent again while the ETag holds', async () => {
     await festival.publish(programmeOf(1));
     const known = { 'if-none-match': (await get('/programme')).headers.etag };
