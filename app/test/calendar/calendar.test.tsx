@@ -191,6 +191,13 @@ describe('adding', () => {
     expect(new Set(redrawn)).toEqual(new Set(['s4']));
   });
 
+  test('an event is added from its page', async () => {
+    await openApp({ link: '/event/e1' });
+    fireEvent.press(await screen.findByTestId('calendar-bar'));
+    await screen.findByRole('button', { name: 'In calendar, Fri 12 Feb, 17:00' });
+    expect(titles()).toEqual(['Opening Gala']);
+  });
+
   test('a shorts programme is one entry', async () => {
     await openFilm('kite');
     await add('s8');
@@ -479,6 +486,18 @@ describe('staying right', () => {
 });
 
 describe('the Planner', () => {
+  test('removing a favourite that has left the programme asks about its entry too', async () => {
+    await openFilm();
+    await add();
+    await openApp({ link: '/planner' });
+    await syncTo(feedWith({ s1: null }));
+    await screen.findByText('No longer in programme');
+    await press('Remove: The Quiet Year');
+    await press('Remove entry');
+    await screen.findByText('Removed from calendar');
+    expect(phone.events).toEqual([]);
+  });
+
   test('adds all, and counts what was added, already there and failed', async () => {
     await openFilm('amber');
     for (const id of ['s4', 's5']) await press(STAR, row(`screening-${id}`));
