@@ -4,7 +4,7 @@ import { whenStale } from './stamps.mjs';
 export function buildWeb() {
   // These variables are compiled into the app.
   const settings = Object.entries(process.env)
-    .filter(([name]) => /^(EXPO_PUBLIC|FESTIVAL|APP)_/.test(name))
+    .filter(([name]) => /^(EXPO_PUBLIC|APP)_/.test(name))
     .sort()
     .join();
   const sources = ['app', 'core/src', 'package-lock.json'];

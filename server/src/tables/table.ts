@@ -47,6 +47,8 @@ export interface Table<Of extends Columns> {
   locate(row: number, column?: string): string;
 }
 
+const MOST_ROWS = 100_000;
+
 const FORMULA_ERROR =
   /^(#(N\/A|NV|(REF|BEZUG|VALUE|WERT|NUM|ZAHL|NULL|DIV\/0|SPILL|ÜBERLAUF)!|NAME\?)|#{4,}|(Err|Fehler):5\d\d)$/;
 const CONTROL_CHARACTER = /[^\P{Cc}\t\n]/u;
@@ -63,7 +65,11 @@ export async function readTable<Of extends Columns>(file: string, columns: Of): 
   throw new Refusal(`${file}: ${filled.length} sheets have these columns; put all rows in one`);
 }
 
-export function tableOf<Of extends Columns>(sheet: Sheet, columns: Of): Table<Of> {
+export function tableOf<Of extends Columns>(
+  sheet: Sheet,
+  columns: Of,
+  mostRows = MOST_ROWS,
+): Table<Of> {
   const grid = sheet.grid(rows => findHeader(rows, columns).matches);
   const header = findHeader(grid.rows, columns);
   const at = (row: number, column?: string): string =>
@@ -79,8 +85,12 @@ export function tableOf<Of extends Columns>(sheet: Sheet, columns: Of): Table<Of
         `${at(fault.row + 1, fault.column === undefined ? '' : columnName(header, fault.column))}: ${fault.cause}`,
       ]
     : headerProblems(header, columns).map(cause => `${at(header.row + 1)}: ${cause}`);
+  const found = problems.length === 0 ? linesBelow(header, grid) : [];
+  if (found.length > mostRows) {
+    problems.push(`${sheet.label}: ${found.length} rows are more than the limit of ${mostRows}`);
+  }
   const isReadable = problems.length === 0;
-  const lines = isReadable ? linesBelow(header, grid) : [];
+  const lines = isReadable ? found : [];
   const hasSlipped = slipDetector(header, grid, lines);
 
   const allRows = lines.map(({ number, cells }): TableRow<Of> => {

@@ -229,6 +229,11 @@ describe('problems in sheets', () => {
       /there is no file screenings.csv/,
     ],
     ['two files for one table', { 'Filme.csv': EXAMPLE['films.csv'] }, /are the same table/],
+    [
+      'too many rows',
+      { 'films.csv': `id,title\n${'a,b\n'.repeat(5_001)}` },
+      /^films.csv: 5001 rows are more than the limit of 5000/,
+    ],
     ['an empty file', { 'venues.csv': '' }, /^venues.csv, row 1: there is no header/],
     [
       'no end and no runtime',

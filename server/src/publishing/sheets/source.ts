@@ -1,5 +1,5 @@
 import { dirname } from 'node:path';
-import type { FeedProblem } from '@foyer/core/feed/check';
+import { FEED_LIMITS, type FeedProblem } from '@foyer/core/feed/check';
 import { DEFAULT_TIME_ZONE } from '@foyer/core/feed/schema';
 import { createClock, isTimeZone } from '@foyer/core/time/clock';
 import { stillsIn } from '../../stills/folder';
@@ -18,11 +18,16 @@ const REFERRED_TABLE: Record<string, SheetKey> = {
   sectionId: 'sections',
 };
 
+const MOST_ROWS: Partial<Record<SheetKey, number>> = FEED_LIMITS;
+
 /** Reads a workbook or a folder of CSV files as the feed that it describes. */
 export async function readSheetSource(path: string, isFolder: boolean): Promise<FeedSource> {
   const { sheets, missing, problems, notes } = await findSheets(path, isFolder);
   const tables: AnyTables = Object.fromEntries(
-    [...sheets].map(([key, sheet]) => [key, tableOf<Columns>(sheet, SHEETS[key].columns)]),
+    [...sheets].map(([key, sheet]) => [
+      key,
+      tableOf<Columns>(sheet, SHEETS[key].columns, MOST_ROWS[key]),
+    ]),
   );
   const input = feedOf(tables as Tables);
 
