@@ -6,7 +6,7 @@ import BottomSheet, {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useContext, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,6 +27,9 @@ interface Props {
 }
 
 const SLIDE = { duration: 220 };
+const HEADER = [0];
+// Otherwise a browser scrolls the sheet's clipped frame when the focus lands in it during the slide.
+const UNCLIPPED_IN_BROWSER = Platform.OS === 'web' && { detached: true, enableOverDrag: false };
 
 // A footer component made on each render would be mounted anew and lose the focus.
 const FooterContent = createContext<ReactNode>(null);
@@ -44,6 +47,7 @@ export function SheetPanel({ title, onClose, footer, children }: Props): ReactNo
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
+            {...UNCLIPPED_IN_BROWSER}
             enablePanDownToClose
             enableContentPanningGesture={!footer}
             footerComponent={footer ? Footer : undefined}
@@ -61,12 +65,15 @@ export function SheetPanel({ title, onClose, footer, children }: Props): ReactNo
                 { paddingBottom: (footer ? 0 : insets.bottom) + space.md },
               ]}
               enableFooterMarginAdjustment={Boolean(footer)}
+              stickyHeaderIndices={HEADER}
             >
-              <View style={styles.header}>
-                <AppText variant="heading" level={2} style={styles.title}>
-                  {title}
-                </AppText>
-                <IconButton icon="close" label={strings.close} onPress={onClose} />
+              <View style={styles.headerGround}>
+                <View style={styles.header}>
+                  <AppText variant="heading" level={2} style={styles.title}>
+                    {title}
+                  </AppText>
+                  <IconButton icon="close" label={strings.close} onPress={onClose} />
+                </View>
               </View>
               {children}
             </BottomSheetScrollView>
@@ -125,6 +132,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.secondary,
   },
   body: { paddingHorizontal: space.md, gap: space.md },
+  headerGround: { backgroundColor: colors.sheet },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
   title: { flex: 1 },
   footer: {
