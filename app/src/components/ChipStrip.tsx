@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, type ReactNode, type Ref } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { space } from '@/constants/theme';
+import { READING_WIDTH, space } from '@/constants/theme';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 import { Chip } from './Chip';
@@ -37,9 +37,6 @@ interface SwitchProps<Value extends string> {
   onChoose: (value: Value) => void;
 }
 
-/** How much of the chip before the chosen one stays in view. */
-const LEAD_IN = 2 * space.xxl;
-
 /** A strip in which one chip is chosen, and is kept in view. */
 export function ChipSwitch<Value extends string>({
   label,
@@ -48,11 +45,15 @@ export function ChipSwitch<Value extends string>({
   onChoose,
 }: SwitchProps<Value>): ReactNode {
   const strip = useRef<ScrollView>(null);
-  const places = useRef(new Map<Value | undefined, number>());
-  const reveal = useCallback((value: Value | undefined, animated: boolean): void => {
-    const x = Math.max(0, (places.current.get(value) ?? 0) - LEAD_IN);
-    strip.current?.scrollTo({ x, animated });
-  }, []);
+  const middles = useRef(new Map<Value | undefined, number>());
+  const width = Math.min(useWindowDimensions().width, READING_WIDTH);
+  const reveal = useCallback(
+    (value: Value | undefined, animated: boolean): void => {
+      const x = Math.max(0, (middles.current.get(value) ?? 0) - width / 2);
+      strip.current?.scrollTo({ x, animated });
+    },
+    [width],
+  );
   const isMotionReduced = useReducedMotion();
   useEffect(() => reveal(chosen, !isMotionReduced), [reveal, chosen, isMotionReduced]);
 
@@ -64,8 +65,8 @@ export function ChipSwitch<Value extends string>({
           label={name}
           isSelected={value === chosen}
           onPress={() => onChoose(value)}
-          onLayout={({ nativeEvent }) => {
-            places.current.set(value, nativeEvent.layout.x);
+          onLayout={({ nativeEvent: { layout } }) => {
+            middles.current.set(value, layout.x + layout.width / 2);
             if (value === chosen) reveal(value, false);
           }}
         />

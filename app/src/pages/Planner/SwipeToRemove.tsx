@@ -8,6 +8,8 @@ import { colors, radius, space } from '@/constants/theme';
 import { useStrings } from '@/hooks/useLanguage';
 import { plannerStrings } from '@/i18n/planner';
 
+import { DragGuard } from './DragGuard';
+
 /** Goes around the list whose rows can be swiped. */
 export { GestureHandlerRootView as SwipeArea } from 'react-native-gesture-handler';
 
@@ -31,7 +33,7 @@ export function SwipeToRemove({
       animationOptions={BRISK}
       onSwipeableOpen={onRemove}
     >
-      {children}
+      <DragGuard>{children}</DragGuard>
     </Swipeable>
   );
 }

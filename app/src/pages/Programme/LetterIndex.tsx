@@ -10,6 +10,9 @@ import { programmeStrings } from '@/i18n/programme';
 
 export const INDEX_WIDTH = 32;
 
+// In a browser the focus would move to the pressed letter, and that ends the drag.
+const KEEP_FOCUS: object = { onMouseDown: (event: Event) => event.preventDefault() };
+
 interface Props {
   /** The letters that have films, in order. */
   present: string;
@@ -22,6 +25,7 @@ export const LetterIndex = memo(function LetterIndex({ present, onJump }: Props)
   const bottom = useBottomInset() + space.xs;
   const rail = useRef<View>(null);
   const box = useRef({ top: 0, height: 0 });
+  const finger = useRef({ pageY: 0, isDown: false });
   const [held, setHeld] = useState<string>();
 
   const nearest = (place: number): string =>
@@ -30,16 +34,25 @@ export const LetterIndex = memo(function LetterIndex({ present, onJump }: Props)
     const share = (pageY - box.current.top) / box.current.height;
     const letter = nearest(Math.max(0, Math.floor(share * LETTERS.length)));
     if (letter === held) return;
-    setHeld(letter);
+    if (finger.current.isDown) setHeld(letter);
     onJump(letter);
   };
+  const move = ({ nativeEvent: { pageY } }: GestureResponderEvent): void => {
+    finger.current = { pageY, isDown: true };
+    if (box.current.height > 0) follow(pageY);
+  };
+  // The measure arrives later, when a quick finger may have moved on or let go.
   const grab = ({ nativeEvent: { pageY } }: GestureResponderEvent): void => {
+    finger.current = { pageY, isDown: true };
     rail.current?.measure((_x, _y, _width, height, _pageX, top) => {
       box.current = { top, height };
-      follow(pageY);
+      follow(finger.current.pageY);
     });
   };
-  const release = (): void => setHeld(undefined);
+  const release = (): void => {
+    finger.current.isDown = false;
+    setHeld(undefined);
+  };
 
   return (
     <View style={[styles.side, { bottom }]}>
@@ -48,10 +61,11 @@ export const LetterIndex = memo(function LetterIndex({ present, onJump }: Props)
         role="navigation"
         aria-label={strings.letterIndex}
         style={styles.rail}
-        onMoveShouldSetResponderCapture={() => true}
+        {...KEEP_FOCUS}
+        onStartShouldSetResponderCapture={() => true}
         onResponderTerminationRequest={() => false}
         onResponderGrant={grab}
-        onResponderMove={event => held && follow(event.nativeEvent.pageY)}
+        onResponderMove={move}
         onResponderRelease={release}
         onResponderTerminate={release}
       >
