@@ -89,7 +89,10 @@ module.exports = defineConfig([
   },
   { files: ['server/src/**'], rules: imports(NO_APP) },
   { files: ['app/src/**'], rules: imports(NO_SERVER, NO_DEVICE, NO_PAGES) },
-  { files: ['app/src/router/**', 'app/src/App.tsx'], rules: imports(NO_SERVER, NO_DEVICE) },
+  {
+    files: ['app/src/router/**', 'app/src/App.tsx', 'app/src/gestureCode.ts'],
+    rules: imports(NO_SERVER, NO_DEVICE),
+  },
   { files: ['app/src/store/**'], rules: imports(NO_SERVER, NO_DEVICE, NO_PAGES, NO_INTERFACE) },
   {
     files: ['app/src/services/**'],

@@ -98,6 +98,8 @@ const styles = StyleSheet.create({
     fontWeight: 'normal',
     fontSize: 11,
     lineHeight: 16,
-    marginHorizontal: -space.xs,
+    // Lets "Programme" use the item's padding, which it needs at 320 px.
+    maxWidth: 80,
+    marginHorizontal: -space.sm,
   },
 });

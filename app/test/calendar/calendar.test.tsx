@@ -3,7 +3,7 @@ import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
 // The app loads it on first use, which on a cold cache outlasts a test's patience.
-import '@/components/Sheet/SheetPanel';
+import '@/gestureCode';
 import { useShowingName } from '@/hooks/useShowingName';
 
 import { phone } from '../fakes/expoCalendarPhone';

@@ -13,7 +13,7 @@ import { lazily } from '@/utils/lazily';
 
 import { FilmBadges } from './FilmBadges';
 
-const StillViewer = lazily(async () => (await import('./StillViewer')).StillViewer);
+const StillViewer = lazily(async () => (await import('@/gestureCode')).StillViewer);
 
 const FADE = [colors.clear, colors.scrim, colors.ground] as const;
 
