@@ -13,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { LanguagePage } from '@/pages/Language';
 import { Router } from '@/router';
 import { announcePageLanguage } from '@/services/document';
+import { watchBackground } from '@/services/foreground';
 import { openStore } from '@/store/store';
 import { keepInSync } from '@/store/sync';
 
@@ -25,10 +26,12 @@ const PAPER_SETTINGS = {
 };
 
 export function App(): ReactNode {
-  const [{ store, ready }] = useState(openStore);
+  const [{ store, persistor, ready }] = useState(openStore);
   const [isRead, setIsRead] = useState(false);
   const hasFonts = useAppFonts();
   useEffect(() => void ready.then(() => setIsRead(true)), [ready]);
+  // redux-persist writes on a timer, which a closing app may never reach.
+  useEffect(() => watchBackground(() => void persistor.flush()), [persistor]);
 
   return (
     <Provider store={store}>

@@ -7,3 +7,11 @@ export function watchForeground(onReturn: () => void): () => void {
   });
   return () => subscription?.remove();
 }
+
+/** Calls back when the app is hidden or its browser tab is closed; returns the way to stop. */
+export function watchBackground(onLeave: () => void): () => void {
+  const subscription = AppState.addEventListener('change', state => {
+    if (state !== 'active') onLeave();
+  });
+  return () => subscription?.remove();
+}
