@@ -74,6 +74,7 @@ test('a new release takes over at the next opening', async ({ page }) => {
   let server = await startStandIn({ web });
   await openApp(page, server.url);
   await installed(page);
+  await page.goto('about:blank');
   await server.stop();
 
   const rewrite = (file: string, from: string | RegExp, to: string) =>
@@ -83,7 +84,7 @@ test('a new release takes over at the next opening', async ({ page }) => {
   for (const copy of ['sw.js.br', 'sw.js.gz']) rmSync(join(web, copy));
   server = await startStandIn({ web, port: Number(new URL(server.url).port) });
 
-  await page.reload();
+  await page.goto(server.url);
   await expect
     .poll(() =>
       page.evaluate(async () =>

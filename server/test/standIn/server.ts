@@ -51,6 +51,8 @@ const orders = {
 
 const server = createServer(async (request, response) => {
   const order = /^\/stand-in\/(\w+)$/.exec(request.url)?.[1];
+  // On a fixed port, a browser may ask before the first programme is in.
+  await started;
   if (!order) {
     requests.push(`${request.method} ${request.url}`);
     return festival.app.routing(request, response);
@@ -64,7 +66,8 @@ const server = createServer(async (request, response) => {
 server.keepAliveTimeout = 0;
 await new Promise(listening => server.listen(Number(process.env.PORT), '127.0.0.1', listening));
 const url = `http://127.0.0.1:${server.address().port}`;
-await orders.reset();
+const started = orders.reset();
+await started;
 console.log(url);
 
 // Standard input ends when the test's process does, however that ends.
