@@ -126,7 +126,8 @@ describe('the still', () => {
     const placeholders = () => screen.queryAllByTestId('still-placeholder', HIDDEN).length;
     await setAirplaneMode(true);
     const before = placeholders();
-    for (const _size of ['full', 'card']) await act(async () => picture().props.onError());
+    await act(async () => picture().props.onError());
+    await act(async () => picture().props.onError());
     expect(placeholders()).toBe(before + 1);
 
     await setAirplaneMode(false);
@@ -213,7 +214,15 @@ describe('screenings', () => {
     await openFilm('quiet');
     await press(/Astor · Saal 1: address and directions$/);
     await press('Directions: Astor');
-    expectTexts(screen, 'Uferstraße 1, 10115 Berlin', 'U2 to Markt', 'Step-free', 'What’s on here');
+    // Nothing is laid out here, so the sheet never slides into view; the browser tests see it do so.
+    for (const text of [
+      'Uferstraße 1, 10115 Berlin',
+      'U2 to Markt',
+      'Step-free',
+      'What’s on here',
+    ]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
     expect(Linking.openURL).toHaveBeenCalledWith(
       Platform.OS === 'ios'
         ? 'https://maps.apple.com/?daddr=52.52,13.405'
