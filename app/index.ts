@@ -2,8 +2,8 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
 import { startCrashReports } from '@/services/crashReports';
-import { keepAppOffline } from '@/services/offlineApp';
+import { followReleases } from '@/services/offlineApp';
 
 startCrashReports();
-keepAppOffline();
+followReleases();
 registerRootComponent(App);

@@ -8,8 +8,9 @@ import { Provider } from 'react-redux';
 import { Icon, type IconName } from '@/components/Icon';
 import { paperTheme } from '@/constants/libraryThemes';
 import { useAppFonts } from '@/hooks/useAppFonts';
+import { useIdleWork } from '@/hooks/useIdleWork';
 import { LanguageContext } from '@/hooks/useLanguage';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useStore';
 import { LanguagePage } from '@/pages/Language';
 import { Router } from '@/router';
 import { announcePageLanguage } from '@/services/document';
@@ -29,7 +30,12 @@ export function App(): ReactNode {
   const [{ store, persistor, ready }] = useState(openStore);
   const [isRead, setIsRead] = useState(false);
   const hasFonts = useAppFonts();
-  useEffect(() => void ready.then(() => setIsRead(true)), [ready]);
+  useEffect(() => {
+    // The programme downloads while the first page is drawn, or a language is being chosen.
+    const syncing = ready.then(() => store.dispatch(keepInSync()));
+    void syncing.then(() => setIsRead(true));
+    return () => void syncing.then(stop => stop());
+  }, [store, ready]);
   // redux-persist writes on a timer, which a closing app may never reach.
   useEffect(() => watchBackground(() => void persistor.flush()), [persistor]);
 
@@ -46,11 +52,9 @@ export function App(): ReactNode {
 }
 
 function Started(): ReactNode {
-  const dispatch = useAppDispatch();
   const language = useAppSelector(state => state.settings.language);
 
-  // The programme downloads while the visitor is still choosing a language.
-  useEffect(() => dispatch(keepInSync()), [dispatch]);
+  useIdleWork();
   useEffect(() => SplashScreen.hide(), []);
   useEffect(() => language && announcePageLanguage(language), [language]);
 

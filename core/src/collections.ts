@@ -35,3 +35,9 @@ export function cachedFor<Key extends object, Value>(
     return cache.get(key) as Value;
   };
 }
+
+/** Computes on the first call. */
+export function once<Value extends object>(compute: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= compute());
+}

@@ -96,7 +96,7 @@ describe('the choices', () => {
 
   test('decide which filters outlive a new programme', () => {
     const filters = { ...NO_FILTERS, from: 0, days: ['2026-02-12'], countries: ['DE', 'FR'] };
-    expect(stillOffered(filters, filterChoices(programme, 'en'))).toEqual({
+    expect(stillOffered(filters, programme)).toEqual({
       ...NO_FILTERS,
       from: 0,
       countries: ['DE'],

@@ -34,6 +34,8 @@ interface Props<Item extends Row> extends Pick<
 
 const AT_REST_MS = 200;
 const NO_AUTOMATIC_SCROLLING = { disabled: true };
+// A screenful in one pass; each further pass has to measure the rows again.
+const FIRST_PASS = { initialDrawBatchSize: 12 };
 
 const keyOf = (row: Row): string => row.key;
 const typeOf = (row: Row): string => row.type ?? 'row';
@@ -92,6 +94,7 @@ export function RowList<Item extends Row>({
       onLoad={settleAtStart}
       onScroll={onMoved && reportAtRest}
       maintainVisibleContentPosition={NO_AUTOMATIC_SCROLLING}
+      overrideProps={FIRST_PASS}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={{ paddingLeft: space.md, paddingRight, paddingBottom }}

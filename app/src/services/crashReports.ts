@@ -1,11 +1,12 @@
 let reporter: Promise<typeof import('./sentry')> | undefined;
 
-/** Sentry's code loads only when a DSN was set at build time. */
 export function startCrashReports(): void {
-  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
-  if (!dsn) return;
-  reporter = import('./sentry');
-  reporter.then(({ startSentry }) => startSentry(dsn)).catch(() => undefined);
+  // Tested in place, so that a build without a DSN leaves Sentry's code out.
+  if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
+    const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+    reporter = import('./sentry');
+    reporter.then(({ startSentry }) => startSentry(dsn)).catch(() => undefined);
+  }
 }
 
 export function reportCrash(error: unknown): void {

@@ -1,2 +1,3 @@
-/** An installed app is on the device already; only the web build has work to do here. */
-export function keepAppOffline(): void {}
+// A phone has the app installed already.
+export function followReleases(): void {}
+export function installForOffline(): void {}

@@ -1,5 +1,5 @@
-import { byStart } from '../programme/programme';
 import type { Showing } from '../programme/showing';
+import { byStart } from '../programme/timetable';
 
 /** Two films of one shorts programme are one showing. */
 export function isSameShowing(a: Showing, b: Showing): boolean {

@@ -1,5 +1,5 @@
 import type { Language } from '../language';
-import { byStart, type Programme } from '../programme/programme';
+import type { Programme } from '../programme/programme';
 import {
   showingKey,
   showingPlace,
@@ -7,6 +7,7 @@ import {
   type Showing,
   type ShowingKind,
 } from '../programme/showing';
+import { byStart } from '../programme/timetable';
 import type { Day, WallTime } from '../time/clock';
 
 /** Enough to name a showing after it has left the programme. */

@@ -1,7 +1,7 @@
 import { inLanguage, type Language } from '../language';
 import { countryName } from '../names/names';
 import { formatDay } from '../time/format';
-import { LIST_FIELDS, type Filters, type ListField } from './filters';
+import { countFilters, LIST_FIELDS, type Filters, type ListField } from './filters';
 import { sortByName, venuesByName } from './nameOrder';
 import type { Programme } from './programme';
 
@@ -35,7 +35,10 @@ export function filterChoices(programme: Programme, language: Language): FilterC
 }
 
 /** Without the values that a new programme has dropped, which nobody could see or take off. */
-export function stillOffered(filters: Filters, choices: FilterChoices): Filters {
+export function stillOffered(filters: Filters, programme: Programme): Filters {
+  if (countFilters(filters) === 0) return filters;
+  // The values are the same in both languages.
+  const choices = filterChoices(programme, 'en');
   const kept = { ...filters };
   for (const field of LIST_FIELDS)
     kept[field] = filters[field].filter(value => choices[field].some(one => one.value === value));

@@ -1,3 +1,5 @@
+import { once } from '../collections';
+
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
@@ -84,17 +86,20 @@ export function createClock(timeZone: string): FestivalClock {
 
 /** Intl is slow, so it is asked once per day, and per instant only on days when clocks change. */
 function zoneOffsets(timeZone: string): (instant: number) => number {
-  const format = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hour12: false,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-  });
+  const format = once(
+    () =>
+      new Intl.DateTimeFormat('en-US', {
+        timeZone,
+        hour12: false,
+        year: 'numeric',
+        month: 'numeric',
+        day: 'numeric',
+        hour: 'numeric',
+        minute: 'numeric',
+      }),
+  );
   const exactOffset = (instant: number): number => {
-    const parts = format.formatToParts(instant);
+    const parts = format().formatToParts(instant);
     const part = (type: Intl.DateTimeFormatPartTypes): number =>
       Number(parts.find(candidate => candidate.type === type)?.value);
     // Some engines call midnight hour 24.

@@ -1,4 +1,3 @@
-import type { FilterChoices } from '@foyer/core/programme/filterChoices';
 import {
   countFilters,
   toggleValue,
@@ -13,17 +12,17 @@ import { ChipStrip } from '@/components/ChipStrip';
 import { useStrings } from '@/hooks/useLanguage';
 import { filterStrings } from '@/i18n/filters';
 
+import { useFilterChoices } from './useFilterChoices';
+
 interface Props {
   filters: Filters;
-  choices: FilterChoices;
   onChange: (filters: Filters) => void;
 }
 
 /** The chosen values above the list. A tap takes one off. */
-export function ActiveFilters({ filters, choices, onChange }: Props): ReactNode {
+export function ActiveFilters({ filters, onChange }: Props): ReactNode {
   const strings = useStrings(filterStrings);
-  const count = countFilters(filters);
-  if (count === 0) return null;
+  const choices = useFilterChoices();
 
   const chip = (key: string, label: string, without: Filters): ReactNode => (
     <Chip
@@ -41,7 +40,7 @@ export function ActiveFilters({ filters, choices, onChange }: Props): ReactNode 
   const times = describeTimes(filters, strings);
 
   return (
-    <ChipStrip label={strings.active(count)}>
+    <ChipStrip label={strings.active(countFilters(filters))}>
       {chipsOf('days')}
       {times && chip('time', times, { ...filters, from: undefined, to: undefined })}
       {chipsOf('venueIds')}

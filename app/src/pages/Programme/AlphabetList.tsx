@@ -37,11 +37,13 @@ export function AlphabetList({ criteria, place, whenEmpty }: Props): ReactNode {
   return (
     <View style={tw`flex-1`}>
       <RowList
+        key={place.listKey}
         ref={list}
         rows={rows}
         renderItem={renderGridRow}
         paddingRight={INDEX_WIDTH}
-        {...place}
+        startAt={place.startAt}
+        onMoved={place.onMoved}
       />
       <LetterIndex present={letters} onJump={jump} />
     </View>

@@ -58,6 +58,7 @@ export function GroupedList({ view, criteria, place, whenEmpty }: Props): ReactN
   return (
     <View style={tw`flex-1 w-full max-w-reading`}>
       <RowList
+        key={place.listKey}
         rows={rows}
         renderItem={renderShowingRow}
         startAt={place.startAt ?? (startsAtTop ? undefined : positionOfToday(days, today))}

@@ -1,4 +1,4 @@
-import type { Filters } from '@foyer/core/programme/filters';
+import { countFilters, type Filters } from '@foyer/core/programme/filters';
 import { viewAfterApplying, VIEWS } from '@foyer/core/programme/views';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
@@ -36,7 +36,7 @@ export function ProgrammePage(): ReactNode {
 
 function ProgrammeBrowser(): ReactNode {
   const strings = useStrings(programmeStrings);
-  const { criteria, choices, query, setQuery, setFilters, reset } = useCriteria();
+  const { criteria, query, setQuery, setFilters, reset } = useCriteria();
   const { view, showView, place } = useListPlace(criteria);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const { filters } = criteria;
@@ -51,8 +51,6 @@ function ProgrammeBrowser(): ReactNode {
     showView(viewAfterApplying(view, filters, next));
   };
 
-  // Other results are another list: it starts at its own place, and never shrinks in mid-scroll.
-  const listKey = JSON.stringify([view, criteria]);
   const whenEmpty = <NoResults view={view} criteria={criteria} onReset={reset} />;
   return (
     <>
@@ -71,25 +69,14 @@ function ProgrammeBrowser(): ReactNode {
         chosen={view}
         onChoose={showView}
       />
-      <ActiveFilters filters={filters} choices={choices} onChange={setFilters} />
+      {countFilters(filters) > 0 && <ActiveFilters filters={filters} onChange={setFilters} />}
       {view === 'az' ? (
-        <AlphabetList key={listKey} criteria={criteria} place={place} whenEmpty={whenEmpty} />
+        <AlphabetList criteria={criteria} place={place} whenEmpty={whenEmpty} />
       ) : (
-        <GroupedList
-          key={listKey}
-          view={view}
-          criteria={criteria}
-          place={place}
-          whenEmpty={whenEmpty}
-        />
+        <GroupedList view={view} criteria={criteria} place={place} whenEmpty={whenEmpty} />
       )}
       {isSearchOpen && (
-        <DetailSearch
-          filters={filters}
-          choices={choices}
-          onApply={apply}
-          onClose={() => setIsSearchOpen(false)}
-        />
+        <DetailSearch filters={filters} onApply={apply} onClose={() => setIsSearchOpen(false)} />
       )}
     </>
   );

@@ -5,6 +5,8 @@ import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/useStore';
 import { listMoved, selectView, type ListPosition } from '@/store/settings';
 
 export interface ListPlace {
+  /** Other results are another list: it starts at its own place, and never shrinks in mid-scroll. */
+  listKey: string;
   /** Undefined for a list that has not been scrolled yet. */
   startAt?: ListPosition;
   onMoved?: (position: ListPosition) => void;
@@ -34,6 +36,9 @@ export function useListPlace(criteria: Criteria): {
     positions.set(view, position);
     dispatch(listMoved({ ...position, view }));
   };
-  const place = isNarrowed(criteria) ? {} : { startAt: positions.get(view), onMoved };
+  const listKey = JSON.stringify([view, criteria]);
+  const place = isNarrowed(criteria)
+    ? { listKey }
+    : { listKey, startAt: positions.get(view), onMoved };
   return { view, showView, place };
 }

@@ -1,4 +1,3 @@
-import type { FilterChoices } from '@foyer/core/programme/filterChoices';
 import {
   countFilters,
   NO_FILTERS,
@@ -19,21 +18,22 @@ import { filterStrings } from '@/i18n/filters';
 import { programmeStrings } from '@/i18n/programme';
 import { tw } from '@/utils/tw';
 
+import { useFilterChoices } from '../useFilterChoices';
 import { ChoiceGroup } from './ChoiceGroup';
 import { Field } from './Field';
 import { TimePicker } from './TimePicker';
 
 interface Props {
   filters: Filters;
-  choices: FilterChoices;
   onApply: (filters: Filters) => void;
   onClose: () => void;
 }
 
 /** Edits a draft of the filters. Nothing changes until Apply. */
-export function DetailSearch({ filters, choices, onApply, onClose }: Props): ReactNode {
+export function DetailSearch({ filters, onApply, onClose }: Props): ReactNode {
   const strings = useStrings(filterStrings);
   const { reset } = useStrings(programmeStrings);
+  const choices = useFilterChoices();
   const firstDay = dayToOpen(useProgramme().days, useToday());
   const [draft, setDraft] = useState(filters);
   const count = countFilters(draft);
