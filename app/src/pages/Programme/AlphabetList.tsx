@@ -1,5 +1,6 @@
+import { nearestLetter } from '@foyer/core/programme/alphabet';
 import { listFilms, type Criteria } from '@foyer/core/programme/views';
-import { useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCardColumns } from '@/components/FilmCard';
@@ -31,7 +32,13 @@ export function AlphabetList({ criteria, place, whenEmpty }: Props): ReactNode {
     () => rows.map(row => (row.type === 'letter' ? row.letter : '')).join(''),
     [rows],
   );
-  const jump = useCallback((letter: string) => list.current?.jumpTo(letterKey(letter)), []);
+  const shownLetters = useRef(letters);
+  useEffect(() => void (shownLetters.current = letters), [letters]);
+  const jump = useCallback(
+    (letter: string) =>
+      list.current?.jumpTo(letterKey(nearestLetter(letter, shownLetters.current))),
+    [],
+  );
   if (rows.length === 0) return whenEmpty;
 
   return (

@@ -1,9 +1,8 @@
 import { countFilters, type Filters } from '@foyer/core/programme/filters';
-import { viewAfterApplying, VIEWS } from '@foyer/core/programme/views';
+import { viewAfterApplying } from '@foyer/core/programme/views';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { ChipSwitch } from '@/components/ChipStrip';
 import { GRID_WIDTH } from '@/components/FilmCard';
 import { Page } from '@/components/Page';
 import { ProgrammeGate } from '@/components/ProgrammeGate';
@@ -21,6 +20,7 @@ import { GroupedList } from './GroupedList';
 import { NoResults } from './NoResults';
 import { useCriteria } from './useCriteria';
 import { useListPlace } from './useListPlace';
+import { ViewSwitch } from './ViewSwitch';
 
 const DetailSearch = lazily(async () => (await import('./DetailSearch')).DetailSearch);
 
@@ -63,12 +63,7 @@ function ProgrammeBrowser(): ReactNode {
         />
         <FilterButton filters={filters} onPress={openSearch} />
       </View>
-      <ChipSwitch
-        label={strings.viewSwitch}
-        choices={VIEWS.map(value => ({ value, label: strings.views[value] }))}
-        chosen={view}
-        onChoose={showView}
-      />
+      <ViewSwitch view={view} onChoose={showView} />
       {countFilters(filters) > 0 && <ActiveFilters filters={filters} onChange={setFilters} />}
       {view === 'az' ? (
         <AlphabetList criteria={criteria} place={place} whenEmpty={whenEmpty} />

@@ -1,5 +1,5 @@
 import { isNarrowed, type Criteria, type ProgrammeView } from '@foyer/core/programme/views';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/useStore';
 import { listMoved, selectView, type ListPosition } from '@/store/settings';
@@ -29,9 +29,11 @@ export function useListPlace(criteria: Criteria): {
     return new Map<string, ListPosition>(saved.anchor || saved.offset ? [[savedView, saved]] : []);
   });
 
-  const showView = (next: ProgrammeView): void => {
-    dispatch(listMoved({ offset: 0, ...positions.get(next), view: next }));
-  };
+  const showView = useCallback(
+    (next: ProgrammeView) =>
+      void dispatch(listMoved({ offset: 0, ...positions.get(next), view: next })),
+    [dispatch, positions],
+  );
   const onMoved = (position: ListPosition): void => {
     positions.set(view, position);
     dispatch(listMoved({ ...position, view }));
