@@ -5,7 +5,7 @@ import { smallFeed, startStandIn } from '../../server/test/standIn';
 
 export { expect, smallFeed };
 
-export const EVE_OF_FESTIVAL = '2027-02-11T12:00:00+01:00';
+const EVE_OF_FESTIVAL = '2027-02-11T12:00:00+01:00';
 
 type StandIn = Awaited<ReturnType<typeof startStandIn>>;
 

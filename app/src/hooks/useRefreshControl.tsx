@@ -6,15 +6,17 @@ import { syncProgramme } from '@/store/sync';
 
 import { useAppDispatch } from './useStore';
 
-/** Pull-to-refresh for a list or scroll view. Browsers have no such gesture. */
-export function useRefreshControl(): ReactElement<RefreshControlProps> | undefined {
+/** Pull-to-refresh, of the programme unless told otherwise. Browsers have no such gesture. */
+export function useRefreshControl(
+  reload?: () => PromiseLike<unknown>,
+): ReactElement<RefreshControlProps> | undefined {
   const dispatch = useAppDispatch();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (Platform.OS === 'web') return undefined;
 
   const refresh = (): void => {
     setIsRefreshing(true);
-    void dispatch(syncProgramme()).finally(() => setIsRefreshing(false));
+    void (reload?.() ?? dispatch(syncProgramme())).then(() => setIsRefreshing(false));
   };
   return (
     <RefreshControl

@@ -15,3 +15,8 @@ export function watchBackground(onLeave: () => void): () => void {
   });
   return () => subscription?.remove();
 }
+
+/** A browser keeps a hidden tab running, but nobody is reading it. */
+export function isInBackground(): boolean {
+  return AppState.currentState === 'background';
+}

@@ -14,7 +14,7 @@ import { keepCalendarRight } from './calendar/listeners';
 import { calendarFormat, calendarSlice } from './calendar/slice';
 import { keepFavouriteStills } from './favouriteStills';
 import { favouritesFormat, favouritesSlice } from './favourites';
-import { keepMemberToken, membersSlice } from './members';
+import { keepMemberToken, membersSlice } from './members/signIn';
 import { persisted } from './persistence';
 import { programmeFormat, programmeReducer } from './programme';
 import { settingsFormat, settingsSlice } from './settings';

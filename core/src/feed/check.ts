@@ -1,5 +1,5 @@
 import { createClock, isTimeZone, type FestivalClock } from '../time/clock';
-import { DEFAULT_TIME_ZONE, Feed, type Table } from './schema';
+import { DEFAULT_TIME_ZONE, Feed, TABLES, type Table } from './schema';
 
 export const FEED_LIMITS = { films: 5_000, screenings: 20_000, bytes: 20 * 1024 * 1024 };
 
@@ -13,8 +13,6 @@ export interface FeedProblem {
 }
 
 export type FeedCheck = { ok: true; feed: Feed } | { ok: false; problems: FeedProblem[] };
-
-const TABLES: Table[] = ['films', 'screenings', 'events', 'sections', 'venues', 'infoPages'];
 
 const REFERENCES: [from: Table, field: string, to: Table][] = [
   ['films', 'sectionId', 'sections'],

@@ -161,4 +161,5 @@ export type InfoPage = z.output<typeof InfoPage>;
 export type ProgrammeMeta = z.output<typeof ProgrammeMeta>;
 export type Feed = z.output<typeof Feed>;
 export type Table = Exclude<keyof Feed, 'meta'>;
+export const TABLES: Table[] = ['films', 'screenings', 'events', 'sections', 'venues', 'infoPages'];
 export type Status = (typeof STATUSES)[number];

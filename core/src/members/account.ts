@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { between, Email, LIMITS, text } from './fields';
 
-export const ACCREDITATION_TYPES = ['industry', 'press'] as const;
+const ACCREDITATION_TYPES = ['industry', 'press'] as const;
 export const AccreditationType = z.enum(ACCREDITATION_TYPES, 'must be industry or press');
 export type AccreditationType = z.output<typeof AccreditationType>;
 
@@ -14,7 +14,7 @@ export type SignInInput = z.input<typeof SignInInput>;
 export const ForgotPasswordInput = z.object({ email: Email });
 export type ForgotPasswordInput = z.input<typeof ForgotPasswordInput>;
 
-export const NewPassword = text().check(...between(LIMITS.passwordMin, LIMITS.password));
+const NewPassword = text().check(...between(LIMITS.passwordMin, LIMITS.password));
 export const SetPasswordInput = z.object({ token: text(), password: NewPassword });
 export type SetPasswordInput = z.input<typeof SetPasswordInput>;
 

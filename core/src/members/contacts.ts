@@ -5,7 +5,7 @@ import { MemberCard, Profile } from './profile';
 export const RequestStatus = z.enum(['pending', 'accepted', 'declined', 'withdrawn']);
 export type RequestStatus = z.output<typeof RequestStatus>;
 
-export const RequestMessage = paragraphs(LIMITS.requestMessage);
+const RequestMessage = paragraphs(LIMITS.requestMessage);
 export const RequestInput = z.object({ toUserId: Id, message: z._default(RequestMessage, '') });
 export type RequestInput = z.output<typeof RequestInput>;
 

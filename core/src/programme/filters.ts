@@ -28,7 +28,7 @@ export const TIME_STEPS = Array.from(
   (_, step) => (FIRST_MINUTE + step * STEP_MINUTES) % DAY_MINUTES,
 );
 
-export function hasTimeFilter({ from, to }: Filters): boolean {
+function hasTimeFilter({ from, to }: Filters): boolean {
   return from !== undefined || to !== undefined;
 }
 

@@ -3,7 +3,7 @@ import type { FestivalEvent, Film } from '../feed/schema';
 import { fold } from '../text/fold';
 import type { Showing } from './showing';
 
-export const SEARCH_MIN_LENGTH = 2;
+const SEARCH_MIN_LENGTH = 2;
 export const SEARCH_DEBOUNCE_MS = 250;
 
 // A folded query has no line break, so it cannot match across two fields.

@@ -4,7 +4,7 @@ export interface LogStream {
   write(line: string): void;
 }
 
-export const pathOf = (request: { url: string }): string => request.url.split('?', 1)[0] ?? '';
+const pathOf = (request: { url: string }): string => request.url.split('?', 1)[0] ?? '';
 
 /** Logs from an allow-list: no query string, header or body, and no row that a driver attached. */
 export function loggerOptions(level: string, stream?: LogStream) {

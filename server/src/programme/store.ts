@@ -9,11 +9,6 @@ const KEPT_PROGRAMMES = 20;
 
 const newestFirst = (db: Db) => db.selectFrom('programmes').orderBy('number', 'desc');
 
-/** The edition of the published programme; undefined until there is one. */
-export async function currentEdition(db: Db): Promise<number | undefined> {
-  return (await newestFirst(db).select('edition').limit(1).executeTakeFirst())?.edition;
-}
-
 export async function currentMeta(db: Db): Promise<ProgrammeMeta | undefined> {
   const row = await newestFirst(db).select('meta').limit(1).executeTakeFirst();
   return row && JSON.parse(row.meta);

@@ -1,5 +1,11 @@
 import { indexById } from '@foyer/core/collections';
-import type { Feed, FestivalEvent, Screening, Table } from '@foyer/core/feed/schema';
+import {
+  TABLES,
+  type Feed,
+  type FestivalEvent,
+  type Screening,
+  type Table,
+} from '@foyer/core/feed/schema';
 import { inLanguage } from '@foyer/core/language';
 
 export const KINDS_OF_CHANGE = ['added', 'moved', 'cancelled', 'removed', 'changed'] as const;
@@ -13,8 +19,6 @@ export interface Change {
 
 type Item = Feed[Table][number];
 type Show = Screening | FestivalEvent;
-
-const TABLES: Table[] = ['films', 'screenings', 'events', 'sections', 'venues', 'infoPages'];
 
 const isShow = (item: Item): item is Show => 'startsAt' in item;
 

@@ -1,15 +1,8 @@
 import { DAY } from '@foyer/core/time/clock';
+import { inBatches } from '../db/batches';
 import type { Db } from '../db/schema';
 
 // Stills live in the database, so that every server process and every backup has them.
-
-const NAMES_PER_QUERY = 1_000;
-
-function* inBatches(names: string[]): Generator<string[]> {
-  for (let start = 0; start < names.length; start += NAMES_PER_QUERY) {
-    yield names.slice(start, start + NAMES_PER_QUERY);
-  }
-}
 
 export async function heldStillNames(db: Db): Promise<Set<string>> {
   const rows = await db.selectFrom('stills').select('name').execute();

@@ -33,7 +33,7 @@ export const client = (url, token) => async (method, path, body, headers) => {
 };
 
 /** The built command, run as real processes on a database and folder of their own. */
-export async function installation(kind = 'SQLite') {
+async function installation(kind = 'SQLite') {
   if (!isBuilt) execFileSync(process.execPath, [join(ROOT, 'scripts/festival.mjs'), '--help']);
   isBuilt = true;
   const folder = mkdtempSync(join(tmpdir(), 'foyer-test-'));

@@ -32,13 +32,14 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <FeedbackContext value={feedback}>
+      {/* From back to front: pages, sheets, the snackbar, the dialog. */}
       <Portal.Host>
-        {children}
+        <Portal.Host>{children}</Portal.Host>
+        {notice && (
+          <NoticeBar key={notice.serial} notice={notice} onDismiss={() => setNotice(undefined)} />
+        )}
         {question && <QuestionDialog question={question} onAnswer={answer} />}
       </Portal.Host>
-      {notice && (
-        <NoticeBar key={notice.serial} notice={notice} onDismiss={() => setNotice(undefined)} />
-      )}
     </FeedbackContext>
   );
 }

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 
+import { IconButton } from '@/components/IconButton';
 import { useStrings } from '@/hooks/useLanguage';
 import { useLinks } from '@/hooks/useLinks';
 import { filmStrings } from '@/i18n/film';
 import { absoluteUrl } from '@/services/serverAddress';
-
-import { IconButton } from '@/components/IconButton';
 
 interface Props {
   title: string;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AccreditationType } from '@foyer/core/members/account';
 import type { Db } from '../../db/schema';
-import { inBatches } from '../batches';
+import { inBatches } from '../../db/batches';
 
 export interface Person {
   email: string;

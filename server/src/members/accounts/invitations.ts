@@ -7,7 +7,7 @@ import {
   SMTP_CONNECTIONS,
 } from '../../mail/mailer';
 import { causeOf, counted, Refusal } from '../../refusal';
-import { inBatches } from '../batches';
+import { inBatches } from '../../db/batches';
 import { accreditationsOf, markAccreditation } from './accreditations';
 import { mailPasswordLink } from './passwordMail';
 

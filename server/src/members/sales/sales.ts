@@ -5,7 +5,7 @@ import { filmMatches, searchTerm } from '@foyer/core/programme/search';
 import { filmTitle, sortKeyOf } from '@foyer/core/programme/titles';
 import { fold } from '@foyer/core/text/fold';
 import type { Db } from '../../db/schema';
-import { inBatches } from '../batches';
+import { inBatches } from '../../db/batches';
 import type { MemberTables } from '../tables';
 
 const sortKeys = cachedFor((film: Film) => ({

@@ -1,8 +1,8 @@
 import { CATEGORIES, type Profile } from '@foyer/core/members/profile';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
+import { ChipSwitch } from '@/components/ChipStrip';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { Page } from '@/components/Page';
@@ -10,7 +10,7 @@ import { SearchField } from '@/components/SearchField';
 import { Touchable } from '@/components/Touchable';
 import { useStrings } from '@/hooks/useLanguage';
 import { profileStrings } from '@/i18n/members';
-import { useDirectoryInfiniteQuery, type DirectoryFilter } from '@/store/membersProfiles';
+import { useDirectoryInfiniteQuery, type DirectoryFilter } from '@/store/members/profiles';
 import { joinKnown } from '@/utils/joinKnown';
 import { tw } from '@/utils/tw';
 
@@ -45,22 +45,16 @@ export function DirectoryPage({ navigation }: MembersPageProps<'Directory'>): Re
         <SearchField label={strings.search} query={q} onSearch={setQ} />
         <SearchField label={strings.company} query={company} onSearch={setCompany} />
       </View>
-      <View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={tw`gap-sm px-md py-xs`}
-        >
-          {(['', ...CATEGORIES] as const).map(choice => (
-            <Chip
-              key={choice}
-              label={choice ? strings.categories[choice] : strings.allCategories}
-              isSelected={choice === category}
-              onPress={() => setCategory(choice)}
-            />
-          ))}
-        </ScrollView>
+      <View style={tw`py-xs`}>
+        <ChipSwitch
+          label={strings.categoriesLabel}
+          choices={[
+            { value: '', label: strings.allCategories },
+            ...CATEGORIES.map(value => ({ value, label: strings.categories[value] })),
+          ]}
+          chosen={category}
+          onChoose={setCategory}
+        />
       </View>
       <PagedList
         query={query}

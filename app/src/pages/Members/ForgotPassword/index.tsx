@@ -9,7 +9,7 @@ import { useStrings } from '@/hooks/useLanguage';
 import { useAppDispatch } from '@/hooks/useStore';
 import { accountStrings } from '@/i18n/members';
 import type { Problem } from '@/services/members/calls';
-import { askForPasswordLink } from '@/store/membersAccount';
+import { askForPasswordLink } from '@/store/members/account';
 
 import { AboveKeyboard } from '../shared/AboveKeyboard';
 import { checkedBy, submit } from '../shared/forms';

@@ -11,7 +11,7 @@ import { colors, radius, space } from '@/constants/theme';
 import { useStrings } from '@/hooks/useLanguage';
 import { useAppDispatch } from '@/hooks/useStore';
 import { accountStrings, contactStrings, profileStrings, salesStrings } from '@/i18n/members';
-import { signOut } from '@/store/membersAccount';
+import { signOut } from '@/store/members/account';
 import { joinKnown } from '@/utils/joinKnown';
 import { tw } from '@/utils/tw';
 

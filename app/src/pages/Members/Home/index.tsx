@@ -8,9 +8,9 @@ import { useStrings } from '@/hooks/useLanguage';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { commonStrings } from '@/i18n/common';
 import { accountStrings, problemStrings } from '@/i18n/members';
-import { accreditationRetried } from '@/store/members';
-import { signOut } from '@/store/membersAccount';
-import { useMeQuery } from '@/store/membersProfiles';
+import { accreditationRetried } from '@/store/members/signIn';
+import { signOut } from '@/store/members/account';
+import { useMeQuery } from '@/store/members/profiles';
 import { tw } from '@/utils/tw';
 
 import { AboveKeyboard } from '../shared/AboveKeyboard';

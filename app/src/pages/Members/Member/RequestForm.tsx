@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useStrings } from '@/hooks/useLanguage';
 import { contactStrings } from '@/i18n/members';
-import { useSendRequestMutation } from '@/store/membersContacts';
+import { useSendRequestMutation } from '@/store/members/contacts';
 
 import { checkedBy, useDiscardQuestion } from '../shared/forms';
 import { ProblemNotice } from '../shared/problems';

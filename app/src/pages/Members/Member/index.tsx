@@ -8,7 +8,7 @@ import { FactRow } from '@/components/FactRow';
 import { Page, PageScroll } from '@/components/Page';
 import { useStrings } from '@/hooks/useLanguage';
 import { accountStrings, contactStrings, profileStrings } from '@/i18n/members';
-import { useMemberQuery } from '@/store/membersProfiles';
+import { useMemberQuery } from '@/store/members/profiles';
 import { tw } from '@/utils/tw';
 
 import { AboveKeyboard } from '../shared/AboveKeyboard';

@@ -5,7 +5,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useStrings } from '@/hooks/useLanguage';
 import { commonStrings } from '@/i18n/common';
 import { profileStrings } from '@/i18n/members';
-import { useDeleteProfileMutation } from '@/store/membersProfiles';
+import { useDeleteProfileMutation } from '@/store/members/profiles';
 
 import { ProblemNotice } from '../shared/problems';
 

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { useStrings } from '@/hooks/useLanguage';
 import { profileStrings } from '@/i18n/members';
 import { pickPhoto } from '@/services/members/photos';
-import { useSetPhotoMutation } from '@/store/membersProfiles';
+import { useSetPhotoMutation } from '@/store/members/profiles';
 import { tw } from '@/utils/tw';
 
 import { Avatar } from '../shared/Avatar';

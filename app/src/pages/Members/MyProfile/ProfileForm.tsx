@@ -7,7 +7,7 @@ import { PageScroll } from '@/components/Page';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useStrings } from '@/hooks/useLanguage';
 import { profileStrings } from '@/i18n/members';
-import { useSaveProfileMutation } from '@/store/membersProfiles';
+import { useSaveProfileMutation } from '@/store/members/profiles';
 
 import { checkedBy, useDiscardQuestion } from '../shared/forms';
 import { useMembersNavigation } from '../shared/navigation';

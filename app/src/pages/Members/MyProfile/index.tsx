@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Page } from '@/components/Page';
 import { useStrings } from '@/hooks/useLanguage';
 import { profileStrings } from '@/i18n/members';
-import { useMyProfileQuery } from '@/store/membersProfiles';
+import { useMyProfileQuery } from '@/store/members/profiles';
 
 import { AboveKeyboard } from '../shared/AboveKeyboard';
 import { NotLoaded } from '../shared/problems';

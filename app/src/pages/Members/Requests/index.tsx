@@ -2,12 +2,12 @@ import { DIRECTIONS, type ContactRequest, type Direction } from '@foyer/core/mem
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
+import { ChipSwitch } from '@/components/ChipStrip';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
 import { useStrings } from '@/hooks/useLanguage';
 import { contactStrings } from '@/i18n/members';
-import { useRequestsInfiniteQuery } from '@/store/membersContacts';
+import { useRequestsInfiniteQuery } from '@/store/members/contacts';
 import { tw } from '@/utils/tw';
 
 import type { MembersPageProps } from '../shared/navigation';
@@ -25,15 +25,13 @@ export function RequestsPage({ navigation }: MembersPageProps<'Requests'>): Reac
 
   return (
     <Page title={strings.requests} hasBack>
-      <View style={tw`flex-row flex-wrap gap-x-sm px-md pb-sm`}>
-        {DIRECTIONS.map(choice => (
-          <Chip
-            key={choice}
-            label={strings.directions[choice]}
-            isSelected={choice === direction}
-            onPress={() => setDirection(choice)}
-          />
-        ))}
+      <View style={tw`pb-sm`}>
+        <ChipSwitch
+          label={strings.requests}
+          choices={DIRECTIONS.map(value => ({ value, label: strings.directions[value] }))}
+          chosen={direction}
+          onChoose={setDirection}
+        />
       </View>
       <PagedList
         query={query}

@@ -6,7 +6,7 @@ import { SectionBlock } from '@/components/SectionBlock';
 import { useStrings } from '@/hooks/useLanguage';
 import { commonStrings } from '@/i18n/common';
 import { salesStrings } from '@/i18n/members';
-import { useFilmSalesQuery } from '@/store/membersSales';
+import { useFilmSalesQuery } from '@/store/members/sales';
 
 import { CARD } from '../shared/MemberLine';
 import { MembersData } from '../shared/MembersData';

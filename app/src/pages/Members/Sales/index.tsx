@@ -11,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { useLanguage, useStrings } from '@/hooks/useLanguage';
 import { useOpenPage } from '@/hooks/useOpenPage';
 import { profileStrings, salesStrings } from '@/i18n/members';
-import { useSalesInfiniteQuery } from '@/store/membersSales';
+import { useSalesInfiniteQuery } from '@/store/members/sales';
 import { tw } from '@/utils/tw';
 
 import { CARD } from '../shared/MemberLine';

@@ -10,7 +10,7 @@ import { useStrings } from '@/hooks/useLanguage';
 import { useAppDispatch } from '@/hooks/useStore';
 import { accountStrings, problemStrings } from '@/i18n/members';
 import type { Problem } from '@/services/members/calls';
-import { setPassword } from '@/store/membersAccount';
+import { setPassword } from '@/store/members/account';
 import { tw } from '@/utils/tw';
 
 import { AboveKeyboard } from '../shared/AboveKeyboard';

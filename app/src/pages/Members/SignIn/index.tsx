@@ -10,7 +10,7 @@ import { useStrings } from '@/hooks/useLanguage';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { accountStrings } from '@/i18n/members';
 import type { Problem } from '@/services/members/calls';
-import { signIn } from '@/store/membersAccount';
+import { signIn } from '@/store/members/account';
 import { selectIsOffline } from '@/store/status';
 
 import { checkedBy, submit } from '../shared/forms';

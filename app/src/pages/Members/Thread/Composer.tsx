@@ -10,7 +10,7 @@ import { colors, space } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useStrings } from '@/hooks/useLanguage';
 import { contactStrings } from '@/i18n/members';
-import { useSendMessageMutation } from '@/store/membersMessages';
+import { useSendMessageMutation } from '@/store/members/messages';
 import { tw } from '@/utils/tw';
 
 import { checkedBy, submit, useDiscardQuestion } from '../shared/forms';

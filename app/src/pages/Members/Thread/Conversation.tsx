@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { colors, radius, space } from '@/constants/theme';
 import { useStrings } from '@/hooks/useLanguage';
 import { contactStrings } from '@/i18n/members';
-import { useLoadEarlierMutation } from '@/store/membersMessages';
+import { useLoadEarlierMutation } from '@/store/members/messages';
 import { tw } from '@/utils/tw';
 
 import { ProblemNotice } from '../shared/problems';

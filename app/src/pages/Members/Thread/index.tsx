@@ -7,8 +7,8 @@ import { IconButton } from '@/components/IconButton';
 import { Page } from '@/components/Page';
 import { useStrings } from '@/hooks/useLanguage';
 import { contactStrings } from '@/i18n/members';
-import { isInBackground } from '@/services/members/attention';
-import { useMarkReadMutation, useMessagesQuery, useThreadQuery } from '@/store/membersMessages';
+import { isInBackground } from '@/services/foreground';
+import { useMarkReadMutation, useMessagesQuery, useThreadQuery } from '@/store/members/messages';
 
 import { AboveKeyboard } from '../shared/AboveKeyboard';
 import { useMembersNavigation, type MembersPageProps } from '../shared/navigation';

@@ -8,7 +8,7 @@ import { Page } from '@/components/Page';
 import { Touchable } from '@/components/Touchable';
 import { useStrings } from '@/hooks/useLanguage';
 import { contactStrings } from '@/i18n/members';
-import { useThreadsInfiniteQuery } from '@/store/membersMessages';
+import { useThreadsInfiniteQuery } from '@/store/members/messages';
 import { joinKnown } from '@/utils/joinKnown';
 
 import { CARD, MemberLine } from '../shared/MemberLine';

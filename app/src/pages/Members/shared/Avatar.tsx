@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { colors, radius, space } from '@/constants/theme';
-import { usePhotoQuery } from '@/store/membersProfiles';
+import { usePhotoQuery } from '@/store/members/profiles';
 
 interface Props {
   member: Pick<MemberCard, 'displayName' | 'photoUrl'>;

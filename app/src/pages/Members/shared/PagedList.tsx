@@ -1,8 +1,8 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, RefreshControl, View } from 'react-native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { RowList } from '@/components/RowList';
-import { colors } from '@/constants/theme';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { tw } from '@/utils/tw';
 
 import { NotLoaded, ProblemNotice, type Failure } from './problems';
@@ -24,7 +24,7 @@ interface Props<Item> {
 
 /** A list from the server, with its loading, empty and failed states. */
 export function PagedList<Item>({ query, keyOf, draw, empty }: Props<Item>): ReactNode {
-  const [isPulled, setIsPulled] = useState(false);
+  const refreshControl = useRefreshControl(query.refetch);
   const pages = query.currentData?.pages;
   const rows = useMemo(() => {
     // An item can slip from one page to the next while the pages load.
@@ -35,10 +35,6 @@ export function PagedList<Item>({ query, keyOf, draw, empty }: Props<Item>): Rea
   if (!pages || (rows.length === 0 && query.error)) return <NotLoaded query={query} />;
   if (rows.length === 0) return empty;
 
-  const refresh = (): void => {
-    setIsPulled(true);
-    void query.refetch().then(() => setIsPulled(false));
-  };
   return (
     <>
       <ProblemNotice failure={query.error} style={tw`mx-md mb-sm`} />
@@ -46,16 +42,7 @@ export function PagedList<Item>({ query, keyOf, draw, empty }: Props<Item>): Rea
         rows={rows}
         renderItem={({ item: row }) => <View style={tw`pb-sm`}>{draw(row.item)}</View>}
         onEndReached={() => void (query.hasNextPage && loadMore(query))}
-        refreshControl={
-          Platform.OS === 'web' ? undefined : (
-            <RefreshControl
-              refreshing={isPulled}
-              onRefresh={refresh}
-              colors={[colors.red]}
-              tintColor={colors.red}
-            />
-          )
-        }
+        refreshControl={refreshControl}
       />
     </>
   );

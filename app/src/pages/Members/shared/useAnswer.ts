@@ -4,7 +4,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useStrings } from '@/hooks/useLanguage';
 import { commonStrings } from '@/i18n/common';
 import { contactStrings, problemStrings } from '@/i18n/members';
-import { useAnswerRequestMutation } from '@/store/membersContacts';
+import { useAnswerRequestMutation } from '@/store/members/contacts';
 
 import { problemOf } from './problems';
 

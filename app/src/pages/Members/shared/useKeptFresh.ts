@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { watchForeground } from '@/services/foreground';
-import { isInBackground } from '@/services/members/attention';
+import { isInBackground, watchForeground } from '@/services/foreground';
 
 export const LIST_REFRESH_MS = 10_000;
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { restoreSignIn, selectMemberToken } from '@/store/members';
+import { restoreSignIn, selectMemberToken } from '@/store/members/signIn';
 
 /** Reads the saved token on first use. `token` is set for a member who may see members' data. */
 export function useSignIn(): { isKnown: boolean; token?: string } {

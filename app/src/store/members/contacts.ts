@@ -7,7 +7,7 @@ import type {
 
 import type { Problem } from '@/services/members/calls';
 
-import { membersApi, pagedList } from './membersApi';
+import { membersApi, pagedList } from './api';
 
 // A refusal means that the other side acted first, so what is shown is out of date then too.
 const unlessOffline = (_result: unknown, problem?: Problem): 'Contacts'[] =>

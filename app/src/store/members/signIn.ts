@@ -2,8 +2,8 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import { readToken, writeToken } from '@/services/members/tokenStore';
 
-import { languageChosen } from './settings';
-import type { AppThunk, RootState, StartListening } from './store';
+import { languageChosen } from '../settings';
+import type { AppThunk, RootState, StartListening } from '../store';
 
 interface SignIn {
   /** Undefined until the device has been asked for it. */

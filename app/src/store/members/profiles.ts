@@ -4,7 +4,7 @@ import type { DirectoryQuery, Profile, ProfileInput } from '@foyer/core/members/
 
 import { bytesOf, jpegAddress } from '@/services/members/photos';
 
-import { membersApi, pagedList } from './membersApi';
+import { membersApi, pagedList } from './api';
 
 export type DirectoryFilter = Pick<DirectoryQuery, 'q' | 'company' | 'category'>;
 

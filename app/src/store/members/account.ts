@@ -7,8 +7,8 @@ import type {
 
 import { callServer, type Problem } from '@/services/members/calls';
 
-import { signedIn, signedOut } from './members';
-import type { AppThunk } from './store';
+import { signedIn, signedOut } from './signIn';
+import type { AppThunk } from '../store';
 
 type Attempt = AppThunk<Promise<Problem | undefined>>;
 

@@ -1,9 +1,9 @@
 import { cachedFor } from '@foyer/core/collections';
 import { configureStore } from '@reduxjs/toolkit';
 
-import { selectMemberToken } from './members';
-import { membersApi } from './membersApi';
-import type { AppStore } from './store';
+import { selectMemberToken } from './signIn';
+import { membersApi } from './api';
+import type { AppStore } from '../store';
 
 /**
  * Members' data has a store of its own beside the app's, which nothing persists and which is

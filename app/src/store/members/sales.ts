@@ -1,6 +1,6 @@
 import type { SalesInfo, SalesListing, SalesQuery } from '@foyer/core/members/sales';
 
-import { membersApi, pagedList } from './membersApi';
+import { membersApi, pagedList } from './api';
 
 type SalesFilter = Pick<SalesQuery, 'q' | 'language'>;
 

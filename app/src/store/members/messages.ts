@@ -3,7 +3,7 @@ import type { Message, MessageInput, Thread } from '@foyer/core/members/messages
 
 import type { Answer } from '@/services/members/calls';
 
-import { membersApi, pagedList } from './membersApi';
+import { membersApi, pagedList } from './api';
 
 const MESSAGES_PER_CALL = 50;
 

@@ -14,8 +14,8 @@ import {
 
 import { callServer, type Call, type Problem } from '@/services/members/calls';
 
-import { accreditationRefused, selectMemberToken, signInExpired } from './members';
-import type { AppStore } from './store';
+import { accreditationRefused, selectMemberToken, signInExpired } from './signIn';
+import type { AppStore } from '../store';
 
 export const MembersCacheContext = createContext<ReactReduxContextValue | null>(null);
 
