@@ -65,6 +65,7 @@ describe('search', () => {
     await openApp();
     search('ber');
     await waitFor(() => expect(listedFilms().sort()).toEqual(['amber', 'quiet']));
+    expect(screen.getByText('2 films')).toBeVisible();
   });
 
   test('starts from two characters, after a pause, and offers a reset', async () => {

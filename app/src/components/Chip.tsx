@@ -13,9 +13,17 @@ interface Props extends Omit<TouchableProps, 'children'> {
   /** Left out for a chip that is an action and not a choice. */
   isSelected?: boolean;
   trailingIcon?: IconName;
+  isSlim?: boolean;
 }
 
-export function Chip({ label, isSelected, trailingIcon, style, ...rest }: Props): ReactNode {
+export function Chip({
+  label,
+  isSelected,
+  trailingIcon,
+  isSlim,
+  style,
+  ...rest
+}: Props): ReactNode {
   return (
     <Touchable
       aria-label={label}
@@ -23,7 +31,7 @@ export function Chip({ label, isSelected, trailingIcon, style, ...rest }: Props)
       {...rest}
       style={[styles.target, style]}
     >
-      <View style={[styles.pill, isSelected && styles.selected]}>
+      <View style={[styles.pill, isSlim && styles.slim, isSelected && styles.selected]}>
         <AppText variant="smallStrong" style={styles.label}>
           {label}
         </AppText>
@@ -50,6 +58,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.fill,
   },
+  slim: { paddingHorizontal: space.md - space.xs },
   selected: { backgroundColor: colors.red },
   label: { flexShrink: 1 },
 });

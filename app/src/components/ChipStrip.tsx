@@ -30,6 +30,9 @@ export function ChipStrip({ label, children, ref }: StripProps): ReactNode {
   );
 }
 
+// On the narrowest phones four full chips fill the line exactly, and hide that there are more.
+const SLIM_BELOW = 340;
+
 interface SwitchProps<Value extends string> {
   label: string;
   choices: readonly { value: Value; label: string }[];
@@ -64,6 +67,7 @@ export function ChipSwitch<Value extends string>({
           key={value}
           label={name}
           isSelected={value === chosen}
+          isSlim={width < SLIM_BELOW}
           onPress={() => onChoose(value)}
           onLayout={({ nativeEvent: { layout } }) => {
             middles.current.set(value, layout.x + layout.width / 2);

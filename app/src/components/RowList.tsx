@@ -16,7 +16,6 @@ export interface Row {
 
 export interface RowListHandle {
   jumpTo(key: string): void;
-  jumpToTop(): void;
 }
 
 interface Props<Item extends Row> extends Pick<
@@ -63,7 +62,6 @@ export function RowList<Item extends Row>({
       const index = rows.findIndex(row => row.key === key);
       if (list.current) showAtTop(list.current, index);
     },
-    jumpToTop: () => list.current?.scrollToTop({ animated: false }),
   }));
   useEffect(() => () => clearTimeout(restTimer.current), []);
 

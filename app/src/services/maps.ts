@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 const encode = (text: string): string =>
   encodeURIComponent(text).replace(/\(/g, '%28').replace(/\)/g, '%29');
 
-/** The address that opens the device's maps app at a venue: by coordinates, else by address. */
+/** The address that opens the device's maps app at a venue: by coordinates, address or name. */
 export function directionsUrl(venue: Venue): string {
   const at = coordinatesOf(venue);
   const target = at ? `${at.lat},${at.lng}` : encode(venue.addressText ?? venue.name);

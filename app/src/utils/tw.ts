@@ -1,6 +1,6 @@
 import { create } from 'twrnc';
 
-import { colors, radius, READING_WIDTH, space } from '@/constants/theme';
+import { colors, radius, space } from '@/constants/theme';
 
 const inPixels = (scale: Record<string, number>): Record<string, string> =>
   Object.fromEntries(Object.entries(scale).map(([name, value]) => [name, `${value}px`]));
@@ -11,6 +11,6 @@ export const tw = create({
     colors,
     spacing: inPixels({ 0: 0, ...space }),
     borderRadius: inPixels(radius),
-    maxWidth: { reading: `${READING_WIDTH}px`, full: '100%' },
+    maxWidth: { full: '100%' },
   },
 });

@@ -165,6 +165,16 @@ describe('Venues', () => {
     expect(row('venue-capitol').queryByText('Public transport')).toBeNull();
   });
 
+  test('without an address, Directions says that it goes by the name', async () => {
+    const feed = smallFeed();
+    delete feed.venues[2].addressText;
+    await server.publish(feed);
+    await openApp({ link: '/venue/capitol' });
+    await press('Directions: Capitol');
+    expect(screen.getByText(/^No address yet/)).toBeVisible();
+    expect(jest.mocked(Linking.openURL).mock.calls[0][0]).toMatch(/=Capitol$/);
+  });
+
   test('at 00:30 a venue’s page still shows the evening before', async () => {
     setTime('2027-02-13T00:30:00+01:00');
     await openApp({ link: '/venue/capitol' });

@@ -27,9 +27,3 @@ const FILED = { de: filedIn('de'), en: filedIn('en') };
 export function filmsAToZ(programme: Programme, language: Language): FiledFilm[] {
   return FILED[language](programme);
 }
-
-/** A letter without films leads to the next that has some, or else to the last. */
-export function nearestLetter(letter: string, present: string): string {
-  const onward = LETTERS.slice(LETTERS.indexOf(letter));
-  return onward.find(other => present.includes(other)) ?? present.slice(-1);
-}

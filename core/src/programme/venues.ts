@@ -11,6 +11,10 @@ export function coordinatesOf({ lat = 0, lng = 0 }: Venue): Coordinates | undefi
   return lat || lng ? { lat, lng } : undefined;
 }
 
+export function isLocated(venue: Venue): boolean {
+  return venue.addressText !== undefined || coordinatesOf(venue) !== undefined;
+}
+
 export function transitOf(venue: Venue, language: Language): string {
   return inLanguage(language, venue.transitText, venue.transitTextEn);
 }

@@ -63,5 +63,11 @@ const styles = StyleSheet.create({
   off: { backgroundColor: colors.ground, borderColor: colors.fill },
   top: { flexDirection: 'row' },
   star: { marginTop: -space.sm, marginRight: -space.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    maxWidth: 440,
+  },
 });

@@ -1,4 +1,5 @@
 import type { Venue } from '@foyer/core/feed/schema';
+import { isLocated } from '@foyer/core/programme/venues';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -8,6 +9,7 @@ import { showingStrings } from '@/i18n/showing';
 import { directionsUrl } from '@/services/maps';
 
 import { Button } from '../Button';
+import { IconLine } from '../IconLine';
 
 interface Props {
   venue: Venue;
@@ -16,15 +18,18 @@ interface Props {
 }
 
 export function DirectionsButton({ venue, ...look }: Props): ReactNode {
-  const { directions } = useStrings(showingStrings);
+  const { directions, noAddress } = useStrings(showingStrings);
   const links = useLinks();
   return (
-    <Button
-      {...look}
-      icon="navigate"
-      label={directions}
-      aria-label={`${directions}: ${venue.name}`}
-      onPress={() => links.openOutside(directionsUrl(venue))}
-    />
+    <>
+      {!isLocated(venue) && <IconLine icon="location-outline" text={noAddress} />}
+      <Button
+        {...look}
+        icon="navigate"
+        label={directions}
+        aria-label={`${directions}: ${venue.name}`}
+        onPress={() => links.openOutside(directionsUrl(venue))}
+      />
+    </>
   );
 }

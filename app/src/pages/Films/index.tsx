@@ -3,20 +3,16 @@ import { inLanguage } from '@foyer/core/language';
 import { filmsAToZ } from '@foyer/core/programme/alphabet';
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/AppText';
-import { GRID_WIDTH, useCardColumns } from '@/components/FilmCard';
-import { gridRows, renderGridRow } from '@/components/FilmGrid';
+import { GRID_WIDTH } from '@/components/FilmCard';
+import { FilmList } from '@/components/FilmList';
 import { MissingPage } from '@/components/MissingPage';
 import { Page } from '@/components/Page';
 import { ProgrammeGate } from '@/components/ProgrammeGate';
-import { RowList } from '@/components/RowList';
-import { useLanguage, useStrings } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useProgramme } from '@/hooks/useProgramme';
 import { useAppSelector } from '@/hooks/useStore';
-import { programmeStrings } from '@/i18n/programme';
 import type { PageProps } from '@/router/routes';
 import { selectProgramme } from '@/store/programme';
-import { tw } from '@/utils/tw';
 
 export function DirectorFilmsPage({ route }: PageProps<'DirectorFilms'>): ReactNode {
   const { name } = route.params;
@@ -45,19 +41,14 @@ function SomeFilms({
   title: string;
   includes: (film: Film) => boolean;
 }): ReactNode {
-  const strings = useStrings(programmeStrings);
-  const columns = useCardColumns();
   const films = filmsAToZ(useProgramme(), useLanguage()).flatMap(({ film }) =>
-    includes(film) ? { film } : [],
+    includes(film) ? film : [],
   );
   if (films.length === 0) return <MissingPage />;
 
   return (
     <Page title={title} hasBack maxWidth={GRID_WIDTH}>
-      <AppText variant="small" color="secondary" style={tw`px-md pb-sm`}>
-        {strings.filmCount(films.length)}
-      </AppText>
-      <RowList rows={gridRows(films, columns)} renderItem={renderGridRow} />
+      <FilmList films={films} />
     </Page>
   );
 }

@@ -6,7 +6,6 @@ import {
   type ShowingView,
 } from '@foyer/core/programme/views';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { RowList } from '@/components/RowList';
 import {
@@ -19,7 +18,6 @@ import { useDayTitle, useToday } from '@/hooks/useFestivalDay';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useProgramme } from '@/hooks/useProgramme';
 import { programmeStrings } from '@/i18n/programme';
-import { tw } from '@/utils/tw';
 
 import type { ListPlace } from './useListPlace';
 
@@ -56,14 +54,11 @@ export function GroupedList({ view, criteria, place, whenEmpty }: Props): ReactN
   const startsAtTop = criteria.term !== '' || criteria.filters.days.length > 0;
   const days = groups.flatMap(({ topic }) => (topic.by === 'day' ? topic.day : []));
   return (
-    <View style={tw`flex-1 w-full max-w-reading`}>
-      <RowList
-        key={place.listKey}
-        rows={rows}
-        renderItem={renderShowingRow}
-        startAt={place.startAt ?? (startsAtTop ? undefined : positionOfToday(days, today))}
-        onMoved={place.onMoved}
-      />
-    </View>
+    <RowList
+      rows={rows}
+      renderItem={renderShowingRow}
+      startAt={place.startAt ?? (startsAtTop ? undefined : positionOfToday(days, today))}
+      onMoved={place.onMoved}
+    />
   );
 }

@@ -1,5 +1,4 @@
-import { LETTERS, nearestLetter } from '@foyer/core/programme/alphabet';
-import { OTHER_LETTER } from '@foyer/core/programme/titles';
+import { LETTERS } from '@foyer/core/programme/alphabet';
 import { memo, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View, type GestureResponderEvent } from 'react-native';
 
@@ -17,11 +16,10 @@ const KEEP_FOCUS: object = { onMouseDown: (event: Event) => event.preventDefault
 interface Props {
   /** The letters that have films, in order. */
   present: string;
-  /** Must be the same function on each render. */
   onJump: (letter: string) => void;
 }
 
-/** The alphabet down the side. A finger taps or drags along it. */
+/** The alphabet down the side. A finger taps or drags along it; a letter with no films leads to the next. */
 export const LetterIndex = memo(function LetterIndex({ present, onJump }: Props): ReactNode {
   const strings = useStrings(programmeStrings);
   const bottom = useBottomInset() + space.xs;
@@ -30,10 +28,11 @@ export const LetterIndex = memo(function LetterIndex({ present, onJump }: Props)
   const finger = useRef({ pageY: 0, isDown: false });
   const [held, setHeld] = useState<string>();
 
+  const nearest = (place: number): string =>
+    LETTERS.slice(place).find(letter => present.includes(letter)) ?? present.slice(-1);
   const follow = (pageY: number): void => {
     const share = (pageY - box.current.top) / box.current.height;
-    const touched = LETTERS[Math.max(0, Math.floor(share * LETTERS.length))] ?? OTHER_LETTER;
-    const letter = nearestLetter(touched, present);
+    const letter = nearest(Math.max(0, Math.floor(share * LETTERS.length)));
     if (letter === held) return;
     if (finger.current.isDown) setHeld(letter);
     onJump(letter);
@@ -70,13 +69,22 @@ export const LetterIndex = memo(function LetterIndex({ present, onJump }: Props)
         onResponderRelease={release}
         onResponderTerminate={release}
       >
-        {LETTERS.map(letter => (
-          <Letter
+        {LETTERS.map((letter, place) => (
+          <Pressable
             key={letter}
-            letter={letter}
-            hasFilms={present.includes(letter)}
-            onJump={onJump}
-          />
+            role="button"
+            aria-label={strings.jumpTo(letter)}
+            onPress={() => onJump(nearest(place))}
+            style={styles.slot}
+          >
+            <Text
+              allowFontScaling={false}
+              selectable={false}
+              style={[styles.letter, present.includes(letter) && styles.present]}
+            >
+              {letter}
+            </Text>
+          </Pressable>
         ))}
       </View>
       {held !== undefined && (
@@ -85,31 +93,6 @@ export const LetterIndex = memo(function LetterIndex({ present, onJump }: Props)
         </View>
       )}
     </View>
-  );
-});
-
-// A search then redraws only the letters that it changes.
-const Letter = memo(function Letter({
-  letter,
-  hasFilms,
-  onJump,
-}: Pick<Props, 'onJump'> & { letter: string; hasFilms: boolean }): ReactNode {
-  const strings = useStrings(programmeStrings);
-  return (
-    <Pressable
-      role="button"
-      aria-label={strings.jumpTo(letter)}
-      onPress={() => onJump(letter)}
-      style={styles.slot}
-    >
-      <Text
-        allowFontScaling={false}
-        selectable={false}
-        style={[styles.letter, hasFilms && styles.present]}
-      >
-        {letter}
-      </Text>
-    </Pressable>
   );
 });
 

@@ -1,5 +1,5 @@
 import { countFilters, type Filters } from '@foyer/core/programme/filters';
-import { viewAfterApplying } from '@foyer/core/programme/views';
+import { isNarrowed, viewAfterApplying } from '@foyer/core/programme/views';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -16,6 +16,7 @@ import { tw } from '@/utils/tw';
 import { ActiveFilters } from './ActiveFilters';
 import { AlphabetList } from './AlphabetList';
 import { FilterButton } from './FilterButton';
+import { FoundFilms } from './FoundFilms';
 import { GroupedList } from './GroupedList';
 import { NoResults } from './NoResults';
 import { useCriteria } from './useCriteria';
@@ -51,6 +52,8 @@ function ProgrammeBrowser(): ReactNode {
     showView(viewAfterApplying(view, filters, next));
   };
 
+  // Other results are another list: it starts at its own place, and never shrinks in mid-scroll.
+  const listKey = JSON.stringify([view, criteria]);
   const whenEmpty = <NoResults view={view} criteria={criteria} onReset={reset} />;
   return (
     <>
@@ -65,10 +68,18 @@ function ProgrammeBrowser(): ReactNode {
       </View>
       <ViewSwitch view={view} onChoose={showView} />
       {countFilters(filters) > 0 && <ActiveFilters filters={filters} onChange={setFilters} />}
-      {view === 'az' ? (
-        <AlphabetList criteria={criteria} place={place} whenEmpty={whenEmpty} />
+      {view !== 'az' ? (
+        <GroupedList
+          key={listKey}
+          view={view}
+          criteria={criteria}
+          place={place}
+          whenEmpty={whenEmpty}
+        />
+      ) : isNarrowed(criteria) ? (
+        <FoundFilms key={listKey} criteria={criteria} whenEmpty={whenEmpty} />
       ) : (
-        <GroupedList view={view} criteria={criteria} place={place} whenEmpty={whenEmpty} />
+        <AlphabetList place={place} whenEmpty={whenEmpty} />
       )}
       {isSearchOpen && (
         <DetailSearch filters={filters} onApply={apply} onClose={() => setIsSearchOpen(false)} />

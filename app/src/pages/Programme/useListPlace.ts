@@ -5,8 +5,6 @@ import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/useStore';
 import { listMoved, selectView, type ListPosition } from '@/store/settings';
 
 export interface ListPlace {
-  /** Other results are another list: it starts at its own place, and never shrinks in mid-scroll. */
-  listKey: string;
   /** Undefined for a list that has not been scrolled yet. */
   startAt?: ListPosition;
   onMoved?: (position: ListPosition) => void;
@@ -38,9 +36,6 @@ export function useListPlace(criteria: Criteria): {
     positions.set(view, position);
     dispatch(listMoved({ ...position, view }));
   };
-  const listKey = JSON.stringify([view, criteria]);
-  const place = isNarrowed(criteria)
-    ? { listKey }
-    : { listKey, startAt: positions.get(view), onMoved };
+  const place = isNarrowed(criteria) ? {} : { startAt: positions.get(view), onMoved };
   return { view, showView, place };
 }

@@ -1,5 +1,5 @@
 import type { Venue } from '@foyer/core/feed/schema';
-import { coordinatesOf } from '@foyer/core/programme/venues';
+import { isLocated } from '@foyer/core/programme/venues';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -25,7 +25,6 @@ export function VenueCard({ venue }: { venue: Venue }): ReactNode {
     screenings && strings.screenings(screenings),
     events && strings.events(events),
   ]);
-  const isLocated = venue.addressText !== undefined || coordinatesOf(venue) !== undefined;
 
   return (
     <View testID={`venue-${venue.id}`} style={tw`gap-md mb-sm p-md rounded-lg bg-card`}>
@@ -45,7 +44,7 @@ export function VenueCard({ venue }: { venue: Venue }): ReactNode {
         <Icon name="chevron-forward" color="secondary" />
       </Touchable>
       <VenueFacts venue={venue} />
-      {isLocated && <DirectionsButton venue={venue} />}
+      {isLocated(venue) && <DirectionsButton venue={venue} />}
     </View>
   );
 }
