@@ -4,6 +4,8 @@ import { App } from '@/App';
 import { startCrashReports } from '@/services/crashReports';
 import { followReleases } from '@/services/offlineApp';
 
-startCrashReports();
+// Before the app's requests, which would keep the old release's service worker busy.
 followReleases();
 registerRootComponent(App);
+// Last, because a module runs when it is first used, and `import()` needs Expo's loader.
+startCrashReports();

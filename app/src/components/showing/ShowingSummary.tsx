@@ -28,9 +28,6 @@ interface Props {
   isOwnPage: boolean;
 }
 
-// No line begins with the dot or with a hall's number.
-const NO_BREAK = / (?=·|\S{1,2}$)/g;
-
 /** When, where and in what state. In a list it opens the showing's page; on that page, the venue. */
 export function ShowingSummary({ showing, phase, isOwnPage }: Props): ReactNode {
   const language = useLanguage();
@@ -86,7 +83,7 @@ export function ShowingSummary({ showing, phase, isOwnPage }: Props): ReactNode 
             color={isOwnPage && !isDimmed ? 'text' : 'secondary'}
             style={struck}
           >
-            {place.replace(NO_BREAK, '\u00a0')}
+            {place.replace(/ (?=\S{1,2}$)/, '\u00a0')}
             {isOwnPage && (
               <>
                 {'\u00a0'}

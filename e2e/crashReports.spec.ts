@@ -1,0 +1,33 @@
+import { expect, test } from '@playwright/test';
+
+import { startStandIn } from '../server/test/standIn';
+import { openApp, shown } from './support/fixtures';
+
+test.skip(!process.env.EXPO_PUBLIC_SENTRY_DSN, 'Needs a build with a Sentry DSN');
+
+// Not the shared fixture, which fails a test on any uncaught error.
+test('a build with a DSN works, and reports a crash without its text or the page’s token', async ({
+  page,
+}) => {
+  const server = await startStandIn({ web: true });
+  const reports: string[] = [];
+  await page.route('**/envelope/**', route => {
+    reports.push(route.request().postData() ?? '');
+    return route.fulfill({ json: {} });
+  });
+
+  await openApp(page, `${server.url}/members/set-password?token=SECRET`);
+  await page.waitForFunction(() => '__SENTRY__' in window);
+  const body = `Promise.reject(new RangeError('SECRET text')); throw new TypeError('SECRET text');`;
+  await page.route('**/faulty.js', route =>
+    route.fulfill({ body, contentType: 'text/javascript' }),
+  );
+  await page.addScriptTag({ url: '/faulty.js' });
+  await expect.poll(() => reports.join()).toMatch(/"type":"TypeError".*"lineno":\d+/);
+  await expect.poll(() => reports.join()).toContain('"type":"RangeError"');
+  expect(reports.join()).not.toContain('SECRET');
+
+  await page.getByLabel('Venues').click();
+  await expect(shown(page, 'venue-astor')).toBeVisible();
+  await server.stop();
+});
