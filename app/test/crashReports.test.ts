@@ -9,7 +9,10 @@ const mockSent: string[] = [];
 
 // The real SDK, with only its last step replaced.
 jest.mock('@sentry/react-native', () => {
+  // On import it starts an interval that nothing can stop, and that would keep Jest from ending.
+  const interval = jest.spyOn(globalThis, 'setInterval').mockReturnValue(0 as never);
   const actual = jest.requireActual('@sentry/react-native');
+  interval.mockRestore();
   const transport = () => ({
     send: async envelope => void mockSent.push(JSON.stringify(envelope)),
     flush: async () => true,

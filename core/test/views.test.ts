@@ -98,3 +98,15 @@ test.each([
 ])('an info page’s link to %s opens %s', (href, url) => {
   expect(infoLinkUrl(href)).toBe(url);
 });
+
+test('A to Z is listed without working out any time', () => {
+  const fresh = programmeOf({
+    films: [{ id: 'f', titleOriginal: 'Film' }],
+    screenings: [at('s', 'here', '12T19:30', { filmId: 'f' })],
+  });
+  const instantOf = jest.spyOn(fresh.clock, 'instantOf');
+  expect(listFilms(fresh, 'en', { term: 'film', filters: NO_FILTERS })).toHaveLength(1);
+  expect(instantOf).not.toHaveBeenCalled();
+  expect(fresh.days).toEqual(['2027-02-12']);
+  expect(instantOf).toHaveBeenCalled();
+});
