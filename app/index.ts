@@ -7,5 +7,4 @@ import { followReleases } from '@/services/offlineApp';
 // Before the app's requests, which would keep the old release's service worker busy.
 followReleases();
 registerRootComponent(App);
-// Last, because a module runs when it is first used, and `import()` needs Expo's loader.
 startCrashReports();

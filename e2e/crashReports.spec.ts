@@ -17,17 +17,24 @@ test('a build with a DSN works, and reports a crash without its text or the page
   });
 
   await openApp(page, `${server.url}/members/set-password?token=SECRET`);
-  await page.waitForFunction(() => '__SENTRY__' in window);
-  const body = `Promise.reject(new RangeError('SECRET text')); throw new TypeError('SECRET text');`;
+  await expect(page.getByLabel('New password')).toBeVisible();
+  expect(await page.evaluate(() => '__SENTRY__' in window)).toBe(false);
+  let body = `Promise.reject(new RangeError('SECRET text')); throw new TypeError('SECRET text');`;
   await page.route('**/faulty.js', route =>
     route.fulfill({ body, contentType: 'text/javascript' }),
   );
   await page.addScriptTag({ url: '/faulty.js' });
   await expect.poll(() => reports.join()).toMatch(/"type":"TypeError".*"lineno":\d+/);
   await expect.poll(() => reports.join()).toContain('"type":"RangeError"');
-  expect(reports.join()).not.toContain('SECRET');
+
+  // Now Sentry's own handlers listen too, and still each error is sent once.
+  body = `throw new SyntaxError('SECRET text');`;
+  await page.addScriptTag({ url: '/faulty.js' });
+  await expect.poll(() => reports.join()).toContain('"type":"SyntaxError"');
 
   await page.getByLabel('Venues').click();
   await expect(shown(page, 'venue-astor')).toBeVisible();
+  expect(reports).toHaveLength(3);
+  expect(reports.join()).not.toContain('SECRET');
   await server.stop();
 });

@@ -41,6 +41,14 @@ test('acceptance check 5: a starred screening is listed under its day, also once
   expect(row('screening-s1').getByText('Over')).toBeVisible();
 });
 
+test('it catches up with the stars that changed while it was out of view', async () => {
+  await plan('s1');
+  await openTab('Programme');
+  for (const id of ['s1', 's2']) await press(/^Favourite/, row(`screening-${id}`));
+  await openTab('Planner');
+  await expectList(SATURDAY, 's2');
+});
+
 test('acceptance check 6: both of two overlapping favourites warn, naming the other', async () => {
   await plan('s3', 's1', 's8', 's9');
   expect(warning('s1')[0]).toHaveTextContent('Overlaps Amber Coast, 20:00–21:30');

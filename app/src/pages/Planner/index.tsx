@@ -1,4 +1,5 @@
 import { planDays, type PlanItem } from '@foyer/core/plan/days';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -40,7 +41,9 @@ function Plan(): ReactNode {
   const { toProgramme } = useStrings(commonStrings);
   const goToProgramme = useGoToProgramme();
   const programme = useProgramme();
-  const favourites = useAppSelector(selectFavourites);
+  const isInView = useIsFocused();
+  // A star that is set on another page does not wait for this list to be drawn anew.
+  const favourites = useAppSelector(selectFavourites, (shown, next) => shown === next || !isInView);
   const today = useToday();
   const dayTitle = useDayTitle();
   const plan = useMemo(() => planDays(programme, favourites), [programme, favourites]);
