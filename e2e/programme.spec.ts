@@ -96,6 +96,33 @@ test.describe('a large programme', () => {
     expect(await mountedRows(page)).toBeLessThan(100);
   });
 
+  for (const [query, count, last] of [
+    ['two lines', 58, 'film-f0'],
+    ['film 2', 111, 'film-f299'],
+  ] as const) {
+    test(`${count} found films scroll to the last one, which is still there after Back`, async ({
+      page,
+    }) => {
+      await openApp(page);
+      await page.getByTestId('programme-search').fill(query);
+      await expect(page.getByText(`${count} films`)).toBeVisible();
+      const tabBar = await topOf(page.getByRole('tablist'));
+      const card = shown(page, last);
+      await page.mouse.move(200, 500);
+      await expect(async () => {
+        await page.mouse.wheel(0, 1500);
+        const box = await card.boundingBox({ timeout: 200 });
+        expect(box && box.y + box.height).toBeLessThan(tabBar);
+      }).toPass({ intervals: [50] });
+
+      const top = await topOf(card);
+      await card.click();
+      await button(page, 'Back').click();
+      await expect.poll(() => topOf(card)).toBe(top);
+      expect(await mountedRows(page)).toBeLessThan(100);
+    });
+  }
+
   test('Detail Search stays usable with 33 days, 40 cinemas and 80 countries on a small phone', async ({
     page,
   }) => {

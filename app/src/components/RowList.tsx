@@ -2,8 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 
 import { space } from '@/constants/theme';
-import { useBottomInset } from '@/hooks/useBottomInset';
-import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useListFrame } from '@/hooks/useListFrame';
 import type { ListPosition } from '@/store/settings';
 
 import { AppText } from './AppText';
@@ -39,19 +38,18 @@ const FIRST_PASS = { initialDrawBatchSize: 12 };
 const keyOf = (row: Row): string => row.key;
 const typeOf = (row: Row): string => row.type ?? 'row';
 
-/** Every long list: recycled rows, pull-to-refresh, clear of the tab bar, able to keep its place. */
+/** Every long list: it recycles its rows and can keep its place. */
 export function RowList<Item extends Row>({
   rows,
   startAt,
   onMoved,
-  paddingRight = space.md,
+  paddingRight,
   ref,
   ...rest
 }: Props<Item>): ReactNode {
   const list = useRef<FlashListRef<Item>>(null);
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const refreshControl = useRefreshControl();
-  const paddingBottom = useBottomInset() + space.md;
+  const frame = useListFrame(paddingRight);
   const [start] = useState(() => ({
     offset: startAt?.offset ?? 0,
     index: rows.findIndex(row => row.key === startAt?.anchor),
@@ -93,9 +91,7 @@ export function RowList<Item extends Row>({
       onScroll={onMoved && reportAtRest}
       maintainVisibleContentPosition={NO_AUTOMATIC_SCROLLING}
       overrideProps={FIRST_PASS}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      contentContainerStyle={{ paddingLeft: space.md, paddingRight, paddingBottom }}
+      {...frame}
       {...rest}
     />
   );

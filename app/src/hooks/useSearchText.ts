@@ -1,5 +1,5 @@
 import { SEARCH_DEBOUNCE_MS } from '@foyer/core/programme/search';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 /** A field's text, which is passed on after a pause in typing, or at once when it is cleared. */
 export function useSearchText(
@@ -7,6 +7,7 @@ export function useSearchText(
   onSearch: (query: string) => void,
 ): [string, (text: string) => void] {
   const [text, setText] = useState(query);
+  const typedAt = useRef(0);
   const [lastQuery, setLastQuery] = useState(query);
   if (query !== lastQuery) {
     setLastQuery(query);
@@ -15,11 +16,14 @@ export function useSearchText(
 
   useEffect(() => {
     if (text === query) return;
-    const timer = setTimeout(() => onSearch(text), SEARCH_DEBOUNCE_MS);
+    // The pause counts from the key, not from when the field has been drawn.
+    const rest = typedAt.current + SEARCH_DEBOUNCE_MS - Date.now();
+    const timer = setTimeout(() => onSearch(text), Math.min(rest, SEARCH_DEBOUNCE_MS));
     return () => clearTimeout(timer);
   }, [text, query, onSearch]);
 
   const change = (next: string): void => {
+    typedAt.current = Date.now();
     setText(next);
     if (!next) onSearch('');
   };
