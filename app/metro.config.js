@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// Of two cores, Metro would use only one.
+config.maxWorkers = Math.max(2, config.maxWorkers);
+
 // These variables are compiled into the code, so what Metro cached for other values is stale.
 config.cacheVersion = JSON.stringify(
   Object.entries(process.env)
