@@ -116,7 +116,9 @@ test.describe('a large programme', () => {
       }).toPass({ intervals: [50] });
 
       const top = await topOf(card);
-      await card.click();
+      // `card.click()` scrolls the list when it finds the card still settling.
+      const { x, y } = await middleOf(card);
+      await page.mouse.click(x, y);
       await button(page, 'Back').click();
       await expect.poll(() => topOf(card)).toBe(top);
       expect(await mountedRows(page)).toBeLessThan(100);
