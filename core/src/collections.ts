@@ -14,6 +14,14 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+/** Runs of `size` items in order; the last may be shorter. */
+export function chunksOf<Item>(items: readonly Item[], size: number): Item[][] {
+  const chunks: Item[][] = [];
+  for (let start = 0; start < items.length; start += size)
+    chunks.push(items.slice(start, start + size));
+  return chunks;
+}
+
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   const index = new Map<string, Item>();
   for (const item of items) index.set(item.id, item);

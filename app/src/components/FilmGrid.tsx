@@ -1,3 +1,4 @@
+import { chunksOf, groupBy } from '@foyer/core/collections';
 import type { Film } from '@foyer/core/feed/schema';
 import type { FiledFilm } from '@foyer/core/programme/alphabet';
 import type { ReactElement } from 'react';
@@ -11,22 +12,22 @@ export type GridRow =
 
 export const letterKey = (letter: string): string => `letter:${letter}`;
 
-/** Lays films out in lines of cards, with a heading wherever the letter changes. */
-export function gridRows(
-  films: readonly (Pick<FiledFilm, 'film'> & Partial<FiledFilm>)[],
-  columns: number,
-): GridRow[] {
-  const rows: GridRow[] = [];
-  let lastLetter: string | undefined;
-  for (const { film, letter } of films) {
-    if (letter && letter !== lastLetter)
-      rows.push({ type: 'letter', key: letterKey(letter), letter });
-    lastLetter = letter;
-    const line = rows[rows.length - 1];
-    if (line?.type === 'films' && line.films.length < columns) line.films.push(film);
-    else rows.push({ type: 'films', key: `film:${film.id}`, films: [film], columns });
-  }
-  return rows;
+/** Lays films out in lines of cards. */
+export function gridRows(films: readonly Film[], columns: number): GridRow[] {
+  return chunksOf(films, columns).map(line => ({
+    type: 'films',
+    key: `film:${line[0]?.id}`,
+    films: line,
+    columns,
+  }));
+}
+
+/** A grid under the heading of each letter. */
+export function letteredRows(filed: readonly FiledFilm[], columns: number): GridRow[] {
+  return [...groupBy(filed, ({ letter }) => letter)].flatMap(([letter, group]): GridRow[] => {
+    const films = group.map(({ film }) => film);
+    return [{ type: 'letter', key: letterKey(letter), letter }, ...gridRows(films, columns)];
+  });
 }
 
 export function renderGridRow({ item }: { item: GridRow }): ReactElement {

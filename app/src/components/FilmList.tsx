@@ -19,14 +19,7 @@ const SCREEN_HEIGHT_PER_ROW = 200;
 export function FilmList({ films }: { films: readonly Film[] }): ReactNode {
   const strings = useStrings(programmeStrings);
   const columns = useCardColumns();
-  const rows = useMemo(
-    () =>
-      gridRows(
-        films.map(film => ({ film })),
-        columns,
-      ),
-    [films, columns],
-  );
+  const rows = useMemo(() => gridRows(films, columns), [films, columns]);
   return (
     <>
       <AppText role="status" variant="small" color="secondary" style={tw`px-md py-sm`}>

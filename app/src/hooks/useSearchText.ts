@@ -17,13 +17,13 @@ export function useSearchText(
   useEffect(() => {
     if (text === query) return;
     // The pause counts from the key, not from when the field has been drawn.
-    const rest = typedAt.current + SEARCH_DEBOUNCE_MS - Date.now();
-    const timer = setTimeout(() => onSearch(text), Math.min(rest, SEARCH_DEBOUNCE_MS));
+    const rest = typedAt.current + SEARCH_DEBOUNCE_MS - performance.now();
+    const timer = setTimeout(() => onSearch(text), rest);
     return () => clearTimeout(timer);
   }, [text, query, onSearch]);
 
   const change = (next: string): void => {
-    typedAt.current = Date.now();
+    typedAt.current = performance.now();
     setText(next);
     if (!next) onSearch('');
   };

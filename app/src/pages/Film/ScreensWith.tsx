@@ -34,10 +34,7 @@ export function ScreensWith({ film }: { film: Film }): ReactNode {
               {showings.map(showing => formatDateTime(showing.wallStart, language)).join(' · ')}
             </AppText>
           )}
-          {gridRows(
-            films.map(other => ({ film: other })),
-            columns,
-          ).map(item => (
+          {gridRows(films, columns).map(item => (
             <View key={item.key}>{renderGridRow({ item })}</View>
           ))}
         </View>

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCardColumns } from '@/components/FilmCard';
-import { gridRows, letterKey, renderGridRow } from '@/components/FilmGrid';
+import { letteredRows, letterKey, renderGridRow } from '@/components/FilmGrid';
 import { RowList, type RowListHandle } from '@/components/RowList';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useProgramme } from '@/hooks/useProgramme';
@@ -23,7 +23,7 @@ export function AlphabetList({ place, whenEmpty }: Props): ReactNode {
   const columns = useCardColumns();
   const list = useRef<RowListHandle>(null);
   const rows = useMemo(
-    () => gridRows(filmsAToZ(programme, language), columns),
+    () => letteredRows(filmsAToZ(programme, language), columns),
     [programme, language, columns],
   );
   const letters = useMemo(
